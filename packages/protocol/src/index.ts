@@ -1,0 +1,2 @@
+export * from './signing';
+export type * from './verification/report';
