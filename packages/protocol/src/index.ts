@@ -1,2 +1,17 @@
+export { getChainSerials } from './attestation/attestation-chain';
+export { isIntegrityVerdictStale } from './attestation/check-integrity-verdict';
+export { GOOGLE_ATTESTATION_ROOT_FINGERPRINTS } from './attestation/google-roots';
+export { isP256PublicKey } from './crypto/signature-verifier';
+export { parsePack, parseTrustDocument } from './parsing/parse-documents';
+export { MAX_DOCUMENT_BYTES } from './parsing/parse-strict-json';
+export * from './protocol-error';
+export * from './sealing/check-submission';
+export * from './sealing/seal-pack';
 export * from './signing';
+export * from './timestamps/timestamp-request';
+export * from './timestamps/timestamp-response';
+export * from './timestamps/verify-timestamp-token';
+export * from './verification/capture-clock';
+export { getCaptureStatus } from './verification/hash-layer';
 export type * from './verification/report';
+export * from './verification/verify-pack';

@@ -1,4 +1,5 @@
 // The part of the protocol that runs on Hermes: schemas and signed bytes, without WebCrypto.
+export * from './encoding/biometric-challenge';
 export * from './encoding/bytes';
 export * from './encoding/canonical-json';
 export * from './encoding/capture-message';

@@ -1,3 +1,4 @@
+import type { SecurityLevel } from '../attestation/key-description';
 import type { LayerResult, LayerStatus, Verdict } from '../schemas/layer-result';
 
 export interface FileDigest {
@@ -37,8 +38,36 @@ export interface Warning {
   lowers_verdict: boolean;
 }
 
+/** The hash layer's result for one capture. It says nothing of the signatures over the manifest. */
+export type CaptureStatus = 'unchanged' | 'file_changed' | 'record_changed' | 'not_supplied' | 'redacted';
+
+export interface CaptureResult {
+  /** The position in `pack.captures`, from 1. */
+  ordinal: number;
+  /** Null if the capture is redacted. */
+  index: number | null;
+  status: CaptureStatus;
+}
+
+export interface DeviceFacts {
+  security_level: SecurityLevel;
+  android_version: string | null;
+  /** `YYYY-MM`. */
+  patch_level: string | null;
+}
+
+export interface Timestamp {
+  authority: string;
+  time: string;
+}
+
 export interface VerificationReport {
   verdict: Verdict;
   layers: LayerReport[];
   warnings: Warning[];
+  captures: CaptureResult[];
+  /** As attested when the device key was generated. Null unless a listed root vouches for the description. */
+  device: DeviceFacts | null;
+  /** The valid timestamp tokens, earliest first. */
+  timestamps: Timestamp[];
 }
