@@ -1,0 +1,75 @@
+import { encodeBase64 } from '@photo-proof/protocol/signing';
+import { Mutex } from 'async-mutex';
+import type { NativeKey, NativeKeyStore } from '../../modules/photo-proof/src/native-key-store';
+import type { AttestedKey, BiometricResult, KeyStore } from '../ports/key-store';
+import { getErrorCode } from './get-error-code';
+
+const BIOMETRIC_RESULT_BY_ERROR_CODE: Record<string, BiometricResult> = {
+  ERR_KEY_INVALIDATED: { status: 'key_invalidated' },
+  ERR_BIOMETRIC_10: { status: 'declined' }, // ERROR_USER_CANCELED
+  ERR_BIOMETRIC_13: { status: 'declined' }, // ERROR_NEGATIVE_BUTTON
+};
+
+export function createAndroidKeyStore(nativeKeyStore: NativeKeyStore): KeyStore {
+  // StrongBox has few operation slots, and Keystore aborts the oldest operation when they run out.
+  const signingMutex = new Mutex();
+
+  return {
+    async generateDeviceKey(alias, challenge) {
+      return toAttestedKey(await generateStrongestKey(nativeKeyStore, alias, encodeBase64(challenge)));
+    },
+    async generateBiometricKey(alias, challenge) {
+      // In the TEE, because the user waits for this key after tapping Done and StrongBox is slower.
+      const options = {
+        challenge: encodeBase64(challenge),
+        isStrongBoxBacked: false,
+        requiresBiometric: true,
+      };
+      const key = await nativeKeyStore.generateKey(alias, options).then(toAttestedKey, () => null);
+      return key?.attestationChain.length ? key : null;
+    },
+    async getKey(alias) {
+      const key = await nativeKeyStore.getKey(alias);
+      return key && toAttestedKey(key);
+    },
+    deleteKey: (alias) => nativeKeyStore.deleteKey(alias),
+    sign: (alias, message) => signingMutex.runExclusive(() => nativeKeyStore.sign(alias, message)),
+    async signWithBiometric(alias, message, prompt) {
+      try {
+        return {
+          status: 'signed',
+          signature: await nativeKeyStore.signWithBiometric(alias, message, prompt),
+        };
+      } catch (error) {
+        return BIOMETRIC_RESULT_BY_ERROR_CODE[getErrorCode(error)] ?? { status: 'unavailable' };
+      }
+    },
+  };
+}
+
+/** Tries StrongBox, the TEE, then the TEE without attestation. Keystore has no fallback of its own. */
+async function generateStrongestKey(
+  nativeKeyStore: NativeKeyStore,
+  alias: string,
+  challenge: string,
+): Promise<NativeKey> {
+  const teeOptions = { challenge, isStrongBoxBacked: false, requiresBiometric: false };
+  if (nativeKeyStore.hasStrongBox()) {
+    try {
+      return await nativeKeyStore.generateKey(alias, { ...teeOptions, isStrongBoxBacked: true });
+    } catch {
+      // Some phones advertise StrongBox but cannot generate or attest a key in it.
+    }
+  }
+  try {
+    return await nativeKeyStore.generateKey(alias, teeOptions);
+  } catch (error) {
+    // An unattested key fails `device_attest` in every later pack, so a transient failure must not cause one.
+    if (getErrorCode(error) === 'ERR_KEY_STORE_TRANSIENT') throw error;
+    return nativeKeyStore.generateKey(alias, { ...teeOptions, challenge: null });
+  }
+}
+
+function toAttestedKey({ publicKeySpki, certificateChain }: NativeKey): AttestedKey {
+  return { publicKeySpki, attestationChain: certificateChain.length > 1 ? certificateChain : [] };
+}

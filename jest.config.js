@@ -1,0 +1,38 @@
+import { fileURLToPath } from 'node:url';
+
+// Keeps Node's fetch, so that tests make real HTTP requests. Expo's fetch needs its native module.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+// Prefixes of the packages that ship only ES modules, Flow or TypeScript.
+const transformedPackages = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  'lucide-react-native',
+  '@noble',
+  '@scure',
+  'canonicalize',
+  'ky/',
+  'mobx',
+];
+
+export default {
+  preset: 'jest-expo/android',
+  roots: ['apps/mobile', 'apps/mobile-dev', 'test'],
+  testMatch: [
+    '<rootDir>/apps/mobile?(-dev)/test/**/*.test.ts?(x)',
+    '<rootDir>/test/acceptance/**/*.test.tsx',
+  ],
+  setupFiles: ['<rootDir>/apps/mobile-dev/test/support/set-up-libraries.ts'],
+  testTimeout: 60_000,
+  // Its package exports only an `import` condition, which Jest's CommonJS resolver does not match.
+  moduleNameMapper: { '^canonicalize$': fileURLToPath(import.meta.resolve('canonicalize')) },
+  transform: {
+    '\\.(mjs|[jt]sx?)$': [
+      'babel-jest',
+      { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'jest', platform: 'android' } },
+    ],
+  },
+  transformIgnorePatterns: [`/node_modules/(?!${transformedPackages.join('|')})`],
+};
