@@ -1,9 +1,6 @@
 import { encodeCanonicalJson } from '../encoding/canonical-json';
+import { assertWithinLimit, MAX_DOCUMENT_BYTES, MAX_NESTING_DEPTH, MAX_VALUE_COUNT } from '../limits';
 import { getErrorMessage, ProtocolError } from '../protocol-error';
-
-export const MAX_DOCUMENT_BYTES = 4 * 1024 * 1024;
-const MAX_NESTING_DEPTH = 32;
-const MAX_VALUE_COUNT = 50_000;
 
 // A string, with its colon if it is a key, or a structural character. The closing quote is optional so that an
 // unterminated string is consumed once instead of being rescanned from each escaped quote.
@@ -11,7 +8,7 @@ const TOKEN_PATTERN = /("[^"\\]*(?:\\.[^"\\]*)*"?)(\s*:)?|[{}[\],]/gs;
 
 /** Parses I-JSON (RFC 7493), the input that RFC 8785 requires. `name` identifies the document in errors. */
 export function parseStrictJson(bytes: Uint8Array, name: string): unknown {
-  assertDocumentSize(bytes.length, name);
+  assertWithinLimit(`byte count of ${name}`, bytes.length, MAX_DOCUMENT_BYTES);
   try {
     const text = new TextDecoder('utf-8', { fatal: true }).decode(bytes);
     assertStructure(text, name);
@@ -25,40 +22,25 @@ export function parseStrictJson(bytes: Uint8Array, name: string): unknown {
   }
 }
 
-/** Lets a caller refuse a document before reading it into memory. */
-export function assertDocumentSize(byteCount: number, name: string): void {
-  if (byteCount > MAX_DOCUMENT_BYTES) {
-    throw new ProtocolError(
-      'limit_exceeded',
-      `${name} is larger than the limit of ${MAX_DOCUMENT_BYTES} bytes`,
-    );
-  }
-}
-
 // JSON.parse keeps the last of two equal keys. Another reader may show the first, which nobody signed.
 function assertStructure(text: string, name: string): void {
   const keysByDepth: Set<string>[] = [];
   let valueCount = 0;
   for (const [token, quotedText, colon] of text.matchAll(TOKEN_PATTERN)) {
-    if (token === '{' || token === '[') keysByDepth.push(new Set());
-    else if (token === '}' || token === ']') keysByDepth.pop();
-    else if (token === ',') valueCount++;
-    else if (quotedText && colon) {
-      const key = JSON.parse(quotedText) as string;
-      const keys = keysByDepth.at(-1);
-      if (keys?.has(key))
-        throw new ProtocolError('invalid_json', `${name} repeats the key ${quotedText.slice(0, 80)}`);
-      keys?.add(key);
-    }
-
-    if (keysByDepth.length > MAX_NESTING_DEPTH) {
-      throw new ProtocolError(
-        'limit_exceeded',
-        `${name} is nested more than ${MAX_NESTING_DEPTH} levels deep`,
-      );
-    }
-    if (valueCount >= MAX_VALUE_COUNT) {
-      throw new ProtocolError('limit_exceeded', `${name} has more than ${MAX_VALUE_COUNT} values`);
+    if (quotedText) {
+      if (colon) addKey(keysByDepth.at(-1), JSON.parse(quotedText) as string, name);
+    } else if (token === '}' || token === ']') {
+      keysByDepth.pop();
+    } else {
+      if (token !== ',') keysByDepth.push(new Set());
+      assertWithinLimit(`nesting depth of ${name}`, keysByDepth.length, MAX_NESTING_DEPTH);
+      assertWithinLimit(`value count of ${name}`, ++valueCount, MAX_VALUE_COUNT);
     }
   }
+}
+
+function addKey(keys: Set<string> | undefined, key: string, name: string): void {
+  if (keys?.has(key))
+    throw new ProtocolError('invalid_json', `${name} repeats the key "${key.slice(0, 80)}"`);
+  keys?.add(key);
 }

@@ -1,13 +1,10 @@
 import { describeShownCount } from '../presentation/capture-label';
-import type { LayerName, Verdict } from '../schemas/layer-result';
+import type { Verdict } from '../schemas/layer-result';
 import type { Pack } from '../schemas/pack';
 import type { TimestampOutcome } from '../timestamps/verify-timestamp-token';
 import { getCaptureWarnings } from './capture-warnings';
 import { createLayerReports, type LayerOutcomes } from './layer-reports';
-import type { LayerReport, VerificationReport, Warning } from './report';
-
-/** A failure of one of these means that the pack is not what was sealed. */
-const INTEGRITY_LAYERS: LayerName[] = ['hash', 'server', 'device_sign'];
+import { INTEGRITY_LAYERS, type LayerReport, type VerificationReport, type Warning } from './report';
 
 interface Outcomes extends LayerOutcomes {
   timestamps: TimestampOutcome[];

@@ -1,5 +1,8 @@
 import type { SecurityLevel } from '../attestation/key-description';
-import type { LayerResult, LayerStatus, Verdict } from '../schemas/layer-result';
+import type { LayerName, LayerResult, LayerStatus, Verdict } from '../schemas/layer-result';
+
+/** A failure of one of these means that the pack is not what was sealed. */
+export const INTEGRITY_LAYERS: LayerName[] = ['hash', 'server', 'device_sign'];
 
 export interface FileDigest {
   bytes: number;

@@ -1,0 +1,66 @@
+import type { CaptureRecord } from '../schemas/capture-record';
+import { getCaptureClock } from '../verification/capture-clock';
+import { formatCount, formatList } from './format-list';
+import { formatDate } from './format-time';
+import { isLayerPassing, type VerifiedPack } from './verified-pack';
+
+interface LocalTime {
+  time: string;
+  utcOffsetMinutes: number;
+}
+
+/** For packs whose verdicts are all `verified` or `caution`. */
+export function describeUnchanged(packs: VerifiedPack[]): string {
+  const records = packs.flatMap(getShownRecords);
+  const subject = describeSubject(records);
+
+  // When and where are the phone's word, so an unattested phone gets only what the server saw.
+  if (!packs.every(({ report }) => isLayerPassing(report, 'device_attest'))) {
+    const phone =
+      packs.length === 1 ? 'The phone and its app' : 'For at least one pack, the phone and its app';
+    return `${subject} sealed ${describePeriod(packs.map(getSealTime))}. ${phone} could not be confirmed as genuine.`;
+  }
+
+  const towns = packs.some(hasDoubtfulLocation) ? [] : packs.flatMap(({ nearestTown }) => nearestTown ?? []);
+  const place = towns.length > 0 ? `, near ${formatList([...new Set(towns)])}` : '';
+  return `${subject} taken ${describePeriod(packs.flatMap(getCaptureTimes))}${place}.`;
+}
+
+function describeSubject(records: CaptureRecord[]): string {
+  if (records.length === 1) return `This ${records[0]?.kind} is unchanged since it was`;
+  const counts = ['photo', 'video'].flatMap((kind) => {
+    const count = records.filter((record) => record.kind === kind).length;
+    return count > 0 ? [formatCount(count, kind)] : [];
+  });
+  return `These ${formatList(counts)} are unchanged since they were`;
+}
+
+function describePeriod(times: LocalTime[]): string {
+  const dates = times
+    .sort((left, right) => Date.parse(left.time) - Date.parse(right.time))
+    .map(({ time, utcOffsetMinutes }) => formatDate(time, utcOffsetMinutes));
+  return dates[0] === dates.at(-1) ? `on ${dates[0]}` : `between ${dates[0]} and ${dates.at(-1)}`;
+}
+
+function getShownRecords({ pack }: VerifiedPack): CaptureRecord[] {
+  return pack.captures.filter((record) => record !== null);
+}
+
+function getSealTime(verifiedPack: VerifiedPack): LocalTime {
+  const utcOffsetMinutes = getShownRecords(verifiedPack).at(-1)?.utc_offset_minutes ?? 0;
+  return { time: verifiedPack.pack.seal.sealed_at, utcOffsetMinutes };
+}
+
+function getCaptureTimes(verifiedPack: VerifiedPack): LocalTime[] {
+  const sealedAt = verifiedPack.pack.seal.sealed_at;
+  return getShownRecords(verifiedPack).flatMap((record) => {
+    const { status, serverTime } = getCaptureClock(record, sealedAt);
+    const exactTime = status === 'confirmed' ? record.captured_at : serverTime;
+    const times = exactTime ? [exactTime] : [record.clock_synced_at, sealedAt];
+    return times.map((time) => ({ time, utcOffsetMinutes: record.utc_offset_minutes }));
+  });
+}
+
+function hasDoubtfulLocation({ report }: VerifiedPack): boolean {
+  return report.warnings.some(({ code, lowers_verdict }) => code.startsWith('location_') && lowers_verdict);
+}
