@@ -1,4 +1,4 @@
-import { ProtocolError } from '../protocol-error';
+import { ProtocolError } from './protocol-error';
 
 const MEBIBYTE = 1024 * 1024;
 
