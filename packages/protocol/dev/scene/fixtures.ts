@@ -1,4 +1,13 @@
-import { applyFilter, drawEllipse, drawRect, fillPath, repeatShape, strokePath } from './shapes';
+import {
+  applyFilter,
+  drawEllipse,
+  drawRect,
+  fillPath,
+  getIrregularOutline,
+  getNoise,
+  repeatShape,
+  strokePath,
+} from './shapes';
 
 const PLANK_COLORS = ['#a8794a', '#b58757', '#9d6e41', '#ae7f4f', '#ba8e5f'];
 
@@ -77,10 +86,25 @@ export function drawOutlet(x: number, y: number): string {
 
 /** Nested tide marks, as left by a leak that dried several times. */
 export function drawWaterStain(x: number, y: number, radiusX: number, radiusY: number): string {
-  const rings = [1, 0.68, 0.34].map((scale) =>
-    drawEllipse(x, y, radiusX * scale, radiusY * scale, 'url(#stain)'),
-  );
-  return applyFilter('rough', ...rings);
+  return repeatShape(3, (index) => {
+    const outline = getIrregularOutline(x, y, radiusX * (1 - index * 0.31), radiusY * (1 - index * 0.31));
+    return (
+      fillPath(outline, '#a8712c2c') +
+      strokePath(outline, '#8a551c18', 7) +
+      strokePath(outline, '#6b3f1248', 1.5)
+    );
+  });
+}
+
+export function drawMold(x: number, y: number, radiusX: number, radiusY: number): string {
+  const spots = repeatShape(420, (index) => {
+    const distance = getNoise(x + index);
+    const radius = 0.7 + 5 * getNoise(y + index) ** 2 * (1.2 - distance);
+    const spotX = Math.round(x + Math.cos(index) * distance * radiusX);
+    const spotY = Math.round(y + Math.sin(index) * distance * radiusY);
+    return drawEllipse(spotX, spotY, radius, radius, '#262d1a78');
+  });
+  return applyFilter('diffuse', drawEllipse(x, y, radiusX * 0.8, radiusY * 0.8, '#4d553050')) + spots;
 }
 
 export function drawCrack(mainPath: string, branchPaths: string): string {
