@@ -1,0 +1,7 @@
+/** Rejects if `operation` has not settled after `timeoutMs`. The operation itself is not cancelled. */
+export function withTimeout<Result>(operation: Promise<Result>, timeoutMs: number): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error(`no result after ${timeoutMs} ms`)), timeoutMs);
+    void operation.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}

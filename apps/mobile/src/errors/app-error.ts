@@ -1,0 +1,72 @@
+import type { ErrorCode } from '@photo-proof/api';
+import { DiskFullError } from '../ports/files';
+
+export type AppErrorCode =
+  | ErrorCode
+  | 'aborted'
+  | 'capture_failed'
+  | 'device_key_unavailable'
+  | 'file_missing'
+  | 'file_too_large'
+  | 'guide_unavailable'
+  | 'integrity_unavailable'
+  /** No answer from the server: offline, a timeout, or the page of a captive portal or proxy. */
+  | 'network_error'
+  | 'session_expired'
+  | 'storage_full'
+  | 'unknown';
+
+const TRANSIENT_CODES: ReadonlySet<string> = new Set<AppErrorCode>([
+  'aborted',
+  'integrity_token_expired',
+  'integrity_unavailable',
+  'internal_error',
+  'invalid_url_signature',
+  'network_error',
+  'pack_changed',
+  'rate_limited',
+  'request_timeout',
+  'service_unavailable',
+  'session_expired',
+  'too_many_unsealed_packs',
+  'unauthorized',
+  'uploads_incomplete',
+  'url_expired',
+]);
+
+export class AppError extends Error {
+  override name = 'AppError';
+  /** An `AppErrorCode`, or a code of a newer server. */
+  readonly code: string;
+  /** The capture that the error is about. */
+  readonly captureIndex: number | null;
+
+  constructor(code: string, message: string, options: { cause?: unknown; captureIndex?: number } = {}) {
+    super(message, { cause: options.cause });
+    this.code = code;
+    this.captureIndex = options.captureIndex ?? null;
+  }
+
+  /** Whether the same operation may succeed later without a change to its input. */
+  get isTransient(): boolean {
+    return TRANSIENT_CODES.has(this.code);
+  }
+}
+
+export function getErrorCode(error: unknown): string {
+  if (error instanceof AppError) return error.code;
+  return error instanceof DiskFullError ? 'storage_full' : 'unknown';
+}
+
+export function hasErrorCode(error: unknown, ...codes: AppErrorCode[]): boolean {
+  return codes.some((code) => code === getErrorCode(error));
+}
+
+/** Awaits `operation` and treats a rejection with `code` as success. */
+export async function ignoreErrorCode(code: AppErrorCode, operation: Promise<void>): Promise<void> {
+  try {
+    await operation;
+  } catch (error) {
+    if (!hasErrorCode(error, code)) throw error;
+  }
+}

@@ -1,0 +1,180 @@
+import { MAX_FILE_BYTES, PROFILE_LIMITS, VIDEO_DURATION_TOLERANCE_MS } from '@photo-proof/api';
+import { encodeCaptureMessage, TEXT_LIMITS } from '@photo-proof/protocol/signing';
+import {
+  deleteCapture,
+  type FileFields,
+  insertCapture,
+  saveCaption,
+  saveSignedFile,
+  type StoredCapture,
+} from '../../database/captures';
+import { AppError, hasErrorCode } from '../../errors/app-error';
+import { reportError } from '../../errors/report-error';
+import type { FilePath } from '../../ports/files';
+import type { Ports } from '../../ports/ports';
+import { cleanText } from '../../text/clean-text';
+import type { DeviceKeyStore } from '../device-keys/device-key-store';
+import type { UnsealedPack } from '../sealing/unsealed-pack';
+import type { ImageCache } from '../vault/image-cache';
+
+interface Stores {
+  deviceKey: DeviceKeyStore;
+  images: ImageCache;
+}
+
+/**
+ * Stores the captures of one pack. Each is written in three steps: a row with the time and position of the
+ * press, then the file, then the hash and signature. So every file has a row from which `completeCaptures`
+ * can finish it, wherever the app was killed.
+ *
+ * The operations on one capture run in order; different captures never wait for each other.
+ */
+export class CaptureWriter {
+  readonly #ports: Ports;
+  readonly #stores: Stores;
+  readonly #pack: UnsealedPack;
+  readonly #lastOperationByIndex = new Map<number, Promise<void>>();
+
+  constructor(ports: Ports, stores: Stores, pack: UnsealedPack) {
+    this.#ports = ports;
+    this.#stores = stores;
+    this.#pack = pack;
+  }
+
+  writePhoto(capture: StoredCapture): Promise<void> {
+    const { camera, database, files } = this.#ports;
+    return this.#write(capture, async () => {
+      const [bytes] = await Promise.all([
+        camera.takePhoto(),
+        insertCapture(database, this.#pack.id, capture),
+      ]);
+      const { sha256, byteCount } = await files.write(this.#pack.getFilePath(capture), bytes);
+      return { sha256, bytes: byteCount, duration_ms: null };
+    });
+  }
+
+  writeVideo(capture: StoredCapture, record: (path: FilePath) => Promise<void>): Promise<void> {
+    return this.#write(capture, async () => {
+      await insertCapture(this.#ports.database, this.#pack.id, capture);
+      await record(this.#pack.getFilePath(capture));
+      return null;
+    });
+  }
+
+  setCaption(index: number, text: string): Promise<void> {
+    return this.#enqueue(index, async () => {
+      const caption = cleanText(text, TEXT_LIMITS.caption);
+      await saveCaption(this.#ports.database, this.#pack.id, index, caption);
+      this.#pack.changeCapture(index, { caption });
+    });
+  }
+
+  discard(index: number): Promise<void> {
+    return this.#enqueue(index, (capture) => this.#erase(capture));
+  }
+
+  /** Rejects if an operation that is under way fails. */
+  async waitUntilIdle(): Promise<void> {
+    await Promise.all(this.#lastOperationByIndex.values());
+  }
+
+  /** Signs each capture that was interrupted before its signature, or whose device key has been replaced. */
+  async completeCaptures(): Promise<void> {
+    await Promise.all(
+      this.#pack.captures.map(({ index }) =>
+        this.#enqueue(index, async (capture) => {
+          const file = capture.signedFile ?? (await this.#readFile(capture));
+          await (file ? this.#sign(capture, file) : this.#erase(capture));
+        }),
+      ),
+    );
+  }
+
+  /** `createFile` resolves to null if the file has yet to be hashed. */
+  #write(capture: StoredCapture, createFile: () => Promise<FileFields | null>): Promise<void> {
+    return this.#enqueue(capture.index, async () => {
+      const createdFile = await createFile().catch(async (error: unknown) => {
+        await this.#abandon(capture);
+        if (hasErrorCode(error, 'storage_full')) throw error;
+        throw new AppError('capture_failed', `capture ${capture.index} produced no file`, { cause: error });
+      });
+      const file = createdFile ?? (await this.#readFile(capture));
+      if (file) return this.#sign(capture, file);
+      await this.#abandon(capture);
+      throw new AppError('capture_failed', `capture ${capture.index} is not a playable video`);
+    });
+  }
+
+  /** Null if the file is missing or is a video that was never closed. */
+  async #readFile(capture: StoredCapture): Promise<FileFields | null> {
+    const { files } = this.#ports;
+    const path = this.#pack.getFilePath(capture);
+    if (!(await files.exists(path))) return null;
+    const durationMs = capture.kind === 'video' ? await files.getVideoDurationMs(path) : null;
+    if (capture.kind === 'video' && durationMs === null) return null;
+    const { sha256, byteCount } = await files.syncAndHash(path);
+    return { sha256, bytes: byteCount, duration_ms: durationMs };
+  }
+
+  async #sign(capture: StoredCapture, file: FileFields): Promise<void> {
+    const { index, shutter } = capture;
+    await this.#enforceLimits(capture, file);
+    void this.#createThumbnail(capture);
+    const signer = await this.#stores.deviceKey.getSigner();
+    if (capture.signedFile?.device_key_id === signer.id) return;
+    const message = encodeCaptureMessage(this.#pack.id, { ...shutter, index, sha256: file.sha256 });
+    const signedFile = { ...file, device_sig: await signer.sign(message), device_key_id: signer.id };
+    await saveSignedFile(this.#ports.database, this.#pack.id, index, signedFile);
+    this.#pack.changeCapture(index, { signedFile });
+  }
+
+  /** A file that the server would refuse gets no check mark, so the user can take it again on the spot. */
+  async #enforceLimits(capture: StoredCapture, { bytes, duration_ms }: FileFields): Promise<void> {
+    const maxDurationMs = PROFILE_LIMITS[this.#pack.profile].maxVideoDurationMs + VIDEO_DURATION_TOLERANCE_MS;
+    if (bytes <= MAX_FILE_BYTES[capture.kind] && (duration_ms ?? 0) <= maxDurationMs) return;
+    await this.#abandon(capture);
+    throw new AppError(
+      'file_too_large',
+      `a ${capture.kind} with bytes ${bytes} and duration_ms ${duration_ms} is over the limit`,
+    );
+  }
+
+  async #createThumbnail(capture: StoredCapture): Promise<void> {
+    if (capture.signedFile || this.#pack.getThumbnailUri(capture.index)) return;
+    const path = this.#pack.getThumbnailPath(capture.index);
+    try {
+      await this.#ports.files.createThumbnail(this.#pack.getFilePath(capture), path);
+      this.#stores.images.addFile(path);
+    } catch (error) {
+      reportError(this.#ports, 'create_thumbnail', error);
+    }
+  }
+
+  /** Removes a failed capture from the pack, even if its row cannot be deleted now. */
+  async #abandon(capture: StoredCapture): Promise<void> {
+    this.#pack.removeCapture(capture.index);
+    await this.#erase(capture).catch((error: unknown) => reportError(this.#ports, 'erase_capture', error));
+  }
+
+  async #erase(capture: StoredCapture): Promise<void> {
+    await deleteCapture(this.#ports.database, this.#pack.id, capture.index);
+    this.#pack.removeCapture(capture.index);
+    await this.#ports.files.delete(this.#pack.getFilePath(capture));
+    await this.#stores.images.delete(this.#pack.getThumbnailPath(capture.index));
+  }
+
+  /** The first operation on a capture starts synchronously. One on a removed capture is skipped. */
+  #enqueue(index: number, operate: (capture: StoredCapture) => Promise<void>): Promise<void> {
+    const run = async (): Promise<void> => {
+      const capture = this.#pack.findCapture(index);
+      if (capture) await operate(capture);
+    };
+    const operation: Promise<void> = (this.#lastOperationByIndex.get(index)?.then(run, run) ?? run()).finally(
+      () => {
+        if (this.#lastOperationByIndex.get(index) === operation) this.#lastOperationByIndex.delete(index);
+      },
+    );
+    this.#lastOperationByIndex.set(index, operation);
+    return operation;
+  }
+}

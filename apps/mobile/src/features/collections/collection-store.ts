@@ -1,0 +1,228 @@
+import { type CollectionDetail, type CollectionSummary, MAX_NAME_LENGTH } from '@photo-proof/api';
+import { makeAutoObservable, observableRef, runInAction } from 'mobx';
+import pLimit from 'p-limit';
+import { coalesceCalls } from '../../concurrency/coalesce-calls';
+import type { CollectionAssignment } from '../../database/collection-assignments';
+import { saveCollections } from '../../database/users';
+import { AppError, ignoreErrorCode } from '../../errors/app-error';
+import { reportError } from '../../errors/report-error';
+import { cleanText } from '../../text/clean-text';
+import type { UserContext } from '../session/user-context';
+import type { PackCache } from '../vault/pack-cache';
+import { AssignmentOutbox } from './assignment-outbox';
+import { sendAssignment } from './send-assignment';
+
+export interface CollectionOption {
+  id: string;
+  name: string;
+  /** Includes the packs that are still to be added. */
+  packCount: number;
+  hasLiveLink: boolean;
+  isOnServer: boolean;
+}
+
+/** Choosing an option with `hasLiveLink` asserts that the user was told who will see the pack. */
+export type CollectionChoice = CollectionOption | { id: null; name: string };
+
+/** A pack that is sealed but was not added. `reason` is 'has_live_link' or the server's error code. */
+export interface CollectionNotice {
+  packId: string;
+  collectionName: string;
+  reason: string;
+}
+
+export class CollectionStore {
+  summaries: CollectionSummary[] = [];
+  isStale = false;
+  /** Fetches the list and adds the sealed packs that are waiting for it. Never rejects. */
+  readonly refresh = coalesceCalls(() => this.#runExclusively(() => this.#synchronize()));
+  readonly #context: UserContext;
+  readonly #packCache: PackCache;
+  readonly #outbox: AssignmentOutbox;
+  /** Keeps a list that was requested before a change from overwriting that change. */
+  readonly #runExclusively = pLimit(1);
+
+  constructor(context: UserContext, packCache: PackCache, summaries: CollectionSummary[]) {
+    this.#context = context;
+    this.#packCache = packCache;
+    this.#outbox = new AssignmentOutbox(context);
+    this.summaries = summaries;
+    makeAutoObservable(this, { summaries: observableRef, refresh: false }, { autoBind: true });
+  }
+
+  /** The collections that exist only on this phone, then the server's. */
+  get options(): CollectionOption[] {
+    const newNames = this.#outbox.pending
+      .filter((assignment) => assignment.isNewCollection)
+      .map(({ collectionId, collectionName }) => [collectionId, collectionName] as const);
+    const names = new Map([...newNames, ...this.summaries.map(({ id, name }) => [id, name] as const)]);
+    return [...names].map(([id, name]) => this.#toOption(id, name));
+  }
+
+  get notices(): CollectionNotice[] {
+    return this.#outbox.all.flatMap(({ packId, collectionName, refusalCode }) =>
+      refusalCode ? { packId, collectionName, reason: refusalCode } : [],
+    );
+  }
+
+  /** A pack is added only after its seal, so a collection can never hold a seal up. */
+  get unsentAssignments(): CollectionAssignment[] {
+    return this.#outbox.pending.filter(({ packId }) => this.#packCache.findSummary(packId));
+  }
+
+  load(): Promise<void> {
+    return this.#outbox.load();
+  }
+
+  findForPack(packId: string): CollectionOption | null {
+    const assignment = this.#outbox.findPending(packId);
+    if (assignment) return this.#toOption(assignment.collectionId, assignment.collectionName);
+    const collection = this.#packCache.findSummary(packId)?.collection;
+    return collection ? this.#toOption(collection.id, collection.name) : null;
+  }
+
+  /** Works offline, for a sealed or an unsealed pack. */
+  async assign(packId: string, choice: CollectionChoice): Promise<CollectionOption> {
+    const { ports, serverClock } = this.#context;
+    const option =
+      choice.id === null ? this.#toOption(ports.random.createUuid(), cleanName(choice.name)) : choice;
+    await this.#outbox.put({
+      packId,
+      collectionId: option.id,
+      collectionName: option.name,
+      isNewCollection: !option.isOnServer && !this.#findSummary(option.id),
+      isLinkAcknowledged: option.hasLiveLink,
+      assignedAt: new Date(serverClock.estimateTimeMs()).toISOString(),
+      refusalCode: null,
+    });
+    if (this.#packCache.findSummary(packId)) void this.refresh();
+    return option;
+  }
+
+  /** Forgets a choice that has not reached the server. Never rejects. */
+  async cancelAssignment(packId: string): Promise<void> {
+    await this.#outbox
+      .remove(packId)
+      .catch((error: unknown) => reportError(this.#context.ports, 'cancel_assignment', error));
+  }
+
+  dismissNotice(packId: string): Promise<void> {
+    return this.cancelAssignment(packId);
+  }
+
+  removePack(packId: string): Promise<void> {
+    return this.#change(async () => {
+      await this.#outbox.remove(packId);
+      const pack = this.#packCache.findSummary(packId);
+      if (!pack?.collection) return;
+      await ignoreErrorCode(
+        'collection_not_found',
+        this.#context.api.removeCollectionPack(pack.collection.id, packId),
+      );
+      await this.#packCache.putSummaries([{ ...pack, collection: null }]);
+    });
+  }
+
+  async loadDetail(id: string): Promise<CollectionDetail> {
+    if (!this.#findSummary(id)) await this.#runExclusively(() => this.#createIfNew(id));
+    const detail = await this.#context.api.getCollection(id);
+    const formerPacks = this.#packCache.summaries.filter(
+      (pack) => pack.collection?.id === id && !detail.packs.some((member) => member.id === pack.id),
+    );
+    await this.#packCache.putSummaries(detail.packs);
+    for (const pack of formerPacks) await this.#packCache.fetchDetail(pack.id);
+    return detail;
+  }
+
+  async create(name: string): Promise<string> {
+    const id = this.#context.ports.random.createUuid();
+    await this.rename(id, name);
+    return id;
+  }
+
+  rename(id: string, name: string): Promise<void> {
+    return this.#change(() => this.#putCollection(id, cleanName(name)));
+  }
+
+  /** Keeps the packs. */
+  delete(id: string): Promise<void> {
+    return this.#change(async () => {
+      await ignoreErrorCode('collection_not_found', this.#context.api.deleteCollection(id));
+      for (const { packId } of this.#outbox.listPending(id)) await this.#outbox.remove(packId);
+      await this.#setSummaries(this.summaries.filter((summary) => summary.id !== id));
+    });
+  }
+
+  async #change(request: () => Promise<void>): Promise<void> {
+    await this.#runExclusively(request);
+    void this.refresh();
+  }
+
+  async #synchronize(): Promise<void> {
+    const { api, ports } = this.#context;
+    try {
+      await this.#setSummaries(await api.listCollections());
+      const assignments = this.unsentAssignments;
+      for (const assignment of assignments) await this.#deliver(assignment);
+      if (assignments.length > 0) await this.#setSummaries(await api.listCollections());
+      runInAction(() => (this.isStale = false));
+    } catch (error) {
+      runInAction(() => (this.isStale = true));
+      reportError(ports, 'sync_collections', error);
+    }
+  }
+
+  async #deliver(assignment: CollectionAssignment): Promise<void> {
+    const { packId, collectionId } = assignment;
+    await this.#createIfNew(collectionId);
+    const refusalCode = await sendAssignment(this.#context.api, assignment, this.#findSummary(collectionId));
+    await this.#packCache.fetchDetail(packId);
+    // The user may have chosen another collection during the requests.
+    if (this.#outbox.findPending(packId)?.collectionId !== collectionId) return;
+    await (refusalCode ? this.#outbox.put({ ...assignment, refusalCode }) : this.#outbox.remove(packId));
+  }
+
+  async #createIfNew(id: string): Promise<void> {
+    const assignment = this.#outbox.listPending(id).find(({ isNewCollection }) => isNewCollection);
+    if (assignment) await this.#putCollection(id, this.#findSummary(id)?.name ?? assignment.collectionName);
+  }
+
+  async #putCollection(id: string, name: string): Promise<void> {
+    const summary = await this.#context.api.putCollection(id, name);
+    await this.#setSummaries([summary, ...this.summaries.filter((other) => other.id !== id)]);
+    for (const assignment of this.#outbox.listPending(id)) {
+      await this.#outbox.put({ ...assignment, collectionName: name, isNewCollection: false });
+    }
+  }
+
+  /** Also carries renames and deletions over to the cached packs. */
+  async #setSummaries(summaries: CollectionSummary[]): Promise<void> {
+    const namesById = new Map(summaries.map(({ id, name }) => [id, name]));
+    const changedCollections = this.summaries.filter(({ id, name }) => namesById.get(id) !== name);
+    runInAction(() => (this.summaries = summaries));
+    for (const { id } of changedCollections)
+      await this.#packCache.setCollectionName(id, namesById.get(id) ?? null);
+    await saveCollections(this.#context.ports.database, this.#context.userId, summaries);
+  }
+
+  #findSummary(id: string): CollectionSummary | undefined {
+    return this.summaries.find((summary) => summary.id === id);
+  }
+
+  #toOption(id: string, fallbackName: string): CollectionOption {
+    const summary = this.#findSummary(id);
+    return {
+      id,
+      name: summary?.name ?? fallbackName,
+      packCount: (summary?.pack_count ?? 0) + this.#outbox.listPending(id).length,
+      hasLiveLink: Boolean(summary?.links.length),
+      isOnServer: summary !== undefined,
+    };
+  }
+}
+
+function cleanName(name: string): string {
+  const cleanedName = cleanText(name, MAX_NAME_LENGTH);
+  if (!cleanedName) throw new AppError('invalid_request', 'the collection name is empty');
+  return cleanedName;
+}
