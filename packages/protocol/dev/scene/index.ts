@@ -1,6 +1,6 @@
 import { SCENE_DEFINITIONS } from './definitions';
 import { drawBedroom, drawHallway, drawLivingRoom } from './living-spaces';
-import { drawRect } from './shapes';
+import { drawRect, getNoise } from './shapes';
 import { drawBasement, drawBathroom, drawKitchen } from './utility-spaces';
 
 const ROOMS = [
@@ -20,7 +20,7 @@ export const SCENE_CAPTIONS = ROOMS.map((room) => room.caption);
 /** An SVG of a room. `seed`, a non-negative integer, selects the room and a slight tilt of the camera. */
 export function drawScene({ seed, hasDamage = true }: { seed: number; hasDamage?: boolean }): string {
   const room = ROOMS[seed % ROOMS.length]!;
-  const tiltDegrees = (Math.sin(seed * 12.9 + 1) * 1.4).toFixed(3);
+  const tiltDegrees = (getNoise(seed) * 2.8 - 1.4).toFixed(3);
   return [
     `<svg xmlns="http://www.w3.org/2000/svg" width="${SCENE_SIZE.width}" height="${SCENE_SIZE.height}" viewBox="0 0 600 800">`,
     `<defs>${SCENE_DEFINITIONS}</defs>`,

@@ -1,5 +1,6 @@
 import {
   drawCrack,
+  drawMold,
   drawOutlet,
   drawPanel,
   drawTiles,
@@ -8,18 +9,23 @@ import {
   drawWindow,
   drawWoodFloor,
 } from './fixtures';
-import { applyFilter, drawEllipse, drawRect, fillPath, repeatShape, strokePath } from './shapes';
+import {
+  applyFilter,
+  drawEllipse,
+  drawRect,
+  fillPath,
+  getIrregularOutline,
+  repeatShape,
+  strokePath,
+} from './shapes';
 
 export function drawKitchen(hasDamage: boolean): string[] {
   const damage = [
     drawRect(302, 474, 140, 196, '#2a2119'),
     strokePath('M330 480v70a20 20 0 0 0 40 0v-22h56', '#c9c6bc', 13),
     strokePath('M350 586v6m0 18v8m0 18v8', '#bcd9e8', 3),
-    applyFilter(
-      'rough',
-      drawEllipse(340, 738, 170, 34, '#2c1a0a90'),
-      drawEllipse(330, 736, 110, 18, '#cfe2ec60'),
-    ),
+    fillPath(getIrregularOutline(340, 738, 170, 34), '#2c1a0a60'),
+    fillPath(getIrregularOutline(334, 736, 130, 22), '#cfe6f468'),
     drawWaterStain(236, 640, 66, 40),
     fillPath('M442 476l62 34-14 206-50-46Z', '#7f978f'),
     strokePath('M453 504l36 20-10 160-28-26Z', '#0004', 2),
@@ -56,8 +62,8 @@ export function drawKitchen(hasDamage: boolean): string[] {
 
 export function drawBathroom(hasDamage: boolean): string[] {
   const damage = [
-    applyFilter('speckle', drawEllipse(190, 520, 190, 62, '#232a1a')),
-    applyFilter('speckle', drawEllipse(60, 420, 62, 150, '#2c321e')),
+    drawMold(210, 536, 210, 76),
+    drawMold(50, 470, 84, 180),
     fillPath('M300 300h75v50h37v50h-74v-50h-38Z', '#8f877a'),
     repeatShape(6, (index) => strokePath(`M304 ${305 + index * 8}h67M342 ${355 + index * 8}h66`, '#0003', 2)),
     drawCrack('M300 322l-22-12-14-26-22-10', 'M264 284l4-26-12-18M375 312l22-20 4-22'),
@@ -86,11 +92,7 @@ export function drawBathroom(hasDamage: boolean): string[] {
 
 export function drawBasement(hasDamage: boolean): string[] {
   const damage = [
-    applyFilter(
-      'rough',
-      drawRect(-40, 500, 680, 130, '#3a301f70'),
-      strokePath('M-40 498h680', '#ece8dcb0', 5),
-    ),
+    fillPath('M0 500q40-14 90-2t110-4 90 2 120 0 100-4 90 6v110H0Z', '#3a301f60'),
     drawRect(0, 596, 600, 204, '#3d4842d8'),
     applyFilter('soft', drawRect(352, 680, 156, 96, '#c3c9cd48'), drawRect(84, 650, 150, 70, '#cfe4f440')),
     strokePath(
