@@ -7,6 +7,9 @@ export const MAX_DOCUMENT_BYTES = 4 * MEBIBYTE;
 export const MAX_NESTING_DEPTH = 32;
 export const MAX_VALUE_COUNT = 50_000;
 
+export const MAX_TIMESTAMP_TOKEN_BYTES = 32 * 1024;
+export const MAX_TIMESTAMP_CERTIFICATE_COUNT = 8;
+
 export const MAX_BUNDLE_ENTRY_COUNT = 10_000;
 export const MAX_BUNDLE_PACK_COUNT = 100;
 export const MAX_PATH_LENGTH = 1024;

@@ -1,6 +1,7 @@
-import { Certificate, ContentInfo, SignedData, TSTInfo } from 'pkijs';
+import { Certificate, checkCA, ContentInfo, type FindIssuerCallback, SignedData, TSTInfo } from 'pkijs';
 import { OIDS } from '../der/object-identifiers';
 import { decodeBase64 } from '../encoding/bytes';
+import { assertWithinLimit, MAX_TIMESTAMP_CERTIFICATE_COUNT, MAX_TIMESTAMP_TOKEN_BYTES } from '../limits';
 import type { Timestamp } from '../verification/report';
 import { assertTimestampProfile } from './assert-timestamp-profile';
 import type { TimestampInput } from './verify-timestamp-token';
@@ -11,26 +12,54 @@ export async function readTrustedTimestamp({
   data,
   rootCertificates,
 }: TimestampInput): Promise<Timestamp> {
-  const signedData = new SignedData({ schema: ContentInfo.fromBER(decodeBase64(token)).content });
+  const signedData = readSignedData(token);
   const { eContentType, eContent } = signedData.encapContentInfo;
   if (eContentType !== OIDS.tstInfo || !eContent)
     throw new Error(`content type is ${eContentType}, expected TSTInfo`);
   const tstInfo = TSTInfo.fromBER(eContent.getValue());
+  const dataBuffer = Uint8Array.from(data).buffer;
+  if (!(await tstInfo.verify({ data: dataBuffer }))) throw new Error('token is for another seal');
 
-  const trustedCerts = rootCertificates.map((certificate) => Certificate.fromBER(decodeBase64(certificate)));
+  const listedCertificates = rootCertificates.map((certificate) =>
+    Certificate.fromBER(decodeBase64(certificate)),
+  );
   // For an authority that does not embed its certificate, the trust document lists it beside the root.
-  signedData.certificates ??= trustedCerts;
+  signedData.certificates ??= listedCertificates;
   const { signatureVerified, signerCertificate } = await signedData.verify({
     signer: 0,
-    data: Uint8Array.from(data).buffer,
-    trustedCerts,
+    data: dataBuffer,
     checkChain: true,
+    trustedCerts: listedCertificates.filter((certificate) => checkCA(certificate)),
+    findIssuer: createBoundedIssuerSearch(),
     extendedMode: true,
   });
   if (!signatureVerified || !signerCertificate) throw new Error('signature is invalid');
 
   await assertTimestampProfile(signedData, tstInfo, signerCertificate);
   return { authority: getAuthorityName(signerCertificate), time: tstInfo.genTime.toISOString() };
+}
+
+function readSignedData(token: string): SignedData {
+  const der = decodeBase64(token);
+  assertWithinLimit('token byte count', der.length, MAX_TIMESTAMP_TOKEN_BYTES);
+  const signedData = new SignedData({ schema: ContentInfo.fromBER(der).content });
+  assertWithinLimit(
+    'certificate count',
+    signedData.certificates?.length ?? 0,
+    MAX_TIMESTAMP_CERTIFICATE_COUNT,
+  );
+  return signedData;
+}
+
+// By itself pkijs follows every candidate issuer: for ever if two certificates sign each other, and into an
+// error if a cross-certificate leads away from a trusted root. Trusted candidates come first, so one is enough.
+function createBoundedIssuerSearch(): FindIssuerCallback {
+  let pathLength = 0;
+  return async (certificate, engine, cryptoEngine) => {
+    assertWithinLimit('certificate path length', ++pathLength, MAX_TIMESTAMP_CERTIFICATE_COUNT);
+    const candidates = await engine.defaultFindIssuer(certificate, engine, cryptoEngine);
+    return candidates.slice(0, 1);
+  };
 }
 
 function getAuthorityName({ subject }: Certificate): string {
