@@ -1,5 +1,5 @@
 import { PLANS, type Checkout, type CheckoutRequest } from '@photo-proof/api';
-import { formatDuration } from 'date-fns';
+import { formatDuration } from 'date-fns/formatDuration';
 import type { Settings } from '../../settings/settings';
 import type { CheckoutRow } from './checkout-row';
 

@@ -12,9 +12,11 @@ import { getPlanStatus } from './plan-status';
  */
 export async function takePackQuota(transaction: Database, user: UserRow, sealedAt: Date): Promise<Date> {
   const plan = getPlanStatus(user, sealedAt);
-  const { name, packLimit, retention } = PLANS[plan.tier];
+  const { name, packLimit } = PLANS[plan.tier];
   if ((await countUsedPacks(transaction, user.id, plan)) >= packLimit) {
     throw new ApiError('pack_limit_reached', `the ${name} plan's limit of ${packLimit} packs is reached`);
   }
-  return addDuration(sealedAt, retention);
+  // An upgrade paid between `sealedAt` and this lock could not extend the pack, so its retention applies here.
+  const tier = plan.periods.some((period) => period.tier === 'pro') ? 'pro' : plan.tier;
+  return addDuration(sealedAt, PLANS[tier].retention);
 }
