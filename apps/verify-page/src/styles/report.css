@@ -1,1 +1,10 @@
 @import './site.css';
+@import './report/layout.css';
+@import './report/verdict.css';
+@import './report/card.css';
+@import './report/gallery.css';
+@import './report/evidence.css';
+@import './report/collection.css';
+@import './report/files.css';
+@import './report/viewer.css';
+@import './report/print.css';

@@ -88,3 +88,24 @@ textarea {
 input {
   accent-color: var(--accent);
 }
+
+progress {
+  display: block;
+  width: 100%;
+  height: 8px;
+  border: 0;
+  background: var(--rule);
+  appearance: none;
+}
+
+progress::-webkit-progress-bar {
+  background: var(--rule);
+}
+
+progress::-webkit-progress-value {
+  background: var(--accent);
+}
+
+progress::-moz-progress-bar {
+  background: var(--accent);
+}

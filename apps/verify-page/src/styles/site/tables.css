@@ -36,3 +36,15 @@ td {
   gap: 8px 16px;
   padding: 12px 16px;
 }
+
+.row > .grow {
+  flex: 1 1 10rem;
+  min-width: 0;
+}
+
+.row > img {
+  width: 56px;
+  height: 56px;
+  background: var(--rule);
+  object-fit: cover;
+}

@@ -22,3 +22,7 @@
 .title-block dt {
   margin-bottom: 4px;
 }
+
+.title-block progress {
+  margin-top: 8px;
+}

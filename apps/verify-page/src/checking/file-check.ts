@@ -1,0 +1,116 @@
+import type { FileDigest, Mime } from '@photo-proof/protocol';
+import { batch, effect, signal, untracked, type ReadonlySignal } from '@preact/signals';
+import type PQueue from 'p-queue';
+import { hashInWorker } from '../hashing/hash-in-worker';
+import type { HashResult } from '../hashing/hash-messages';
+import type { FileSource } from '../sources/report-source';
+import { createOriginal, type Original } from './original';
+import type { CacheEntry, OriginalCache } from './original-cache';
+
+const DISPLAY_PRIORITY = 1;
+
+export interface FileCheck {
+  bytes: number;
+  receivedBytes: ReadonlySignal<number>;
+  /** Of the latest complete read. While `original` is set, it is the digest of those bytes. */
+  digest: ReadonlySignal<FileDigest | null>;
+  original: ReadonlySignal<Original | null>;
+  hasReadFailed: ReadonlySignal<boolean>;
+  /** Reads the file unless that has been done. A failure sets `hasReadFailed`. */
+  loadDigest(): Promise<void>;
+  retryRead: () => void;
+  /** Keeps `original` in memory until the returned function is called. */
+  retainOriginal(): () => void;
+}
+
+interface FileCheckOptions {
+  mime: Mime;
+  queue: PQueue;
+  cache: OriginalCache;
+  /** Called when a verdict that rests on this file's first read is out of date. */
+  onVerdictStale: () => void;
+}
+
+export function createFileCheck(
+  source: FileSource,
+  { mime, queue, cache, onVerdictStale }: FileCheckOptions,
+): FileCheck {
+  const receivedBytes = signal(0);
+  const digest = signal<FileDigest | null>(null);
+  const original = signal<Original | null>(null);
+  const hasReadFailed = signal(false);
+  const retainCount = signal(0);
+  const pendingRead = signal<Promise<void> | null>(null);
+  const cacheEntry: CacheEntry = {
+    bytes: source.bytes,
+    isDisplayed: () => retainCount.value > 0,
+    evict: () => {
+      original.value?.release();
+      original.value = null;
+    },
+  };
+
+  function storeResult(result: HashResult): void {
+    const hasChanged = digest.value !== null && digest.value.sha256 !== result.digest.sha256;
+    digest.value = result.digest;
+    receivedBytes.value = source.bytes;
+    original.value = result.content && cache.has(cacheEntry) ? createOriginal(result.content, mime) : null;
+    if (hasChanged) onVerdictStale();
+  }
+
+  async function readFile(): Promise<void> {
+    const isObsolete = digest.value !== null && retainCount.value === 0;
+    if (isObsolete) return;
+    try {
+      const request = { input: await source.openInput(), isContentNeeded: cache.admit(cacheEntry) };
+      const result = await hashInWorker(request, (byteCount) => (receivedBytes.value = byteCount));
+      batch(() => storeResult(result));
+    } catch (error) {
+      console.warn(error);
+      cache.delete(cacheEntry);
+      hasReadFailed.value = true;
+    }
+  }
+
+  function queueRead(priority: number): Promise<void> {
+    pendingRead.value ??= queue.add(readFile, { priority }).finally(() => (pendingRead.value = null));
+    return pendingRead.value;
+  }
+
+  async function loadDigest(): Promise<void> {
+    hasReadFailed.value = false;
+    if (!digest.value) await queueRead(0);
+  }
+
+  function retryRead(): void {
+    if (!digest.value) onVerdictStale();
+    void loadDigest();
+  }
+
+  function retainOriginal(): () => void {
+    retainCount.value++;
+    return () => {
+      retainCount.value--;
+      cache.markUsed(cacheEntry);
+    };
+  }
+
+  // An original that was dropped from memory is read, and so hashed, again before it is displayed.
+  effect(() => {
+    const isOriginalMissing = retainCount.value > 0 && digest.value !== null && original.value === null;
+    if (isOriginalMissing && !pendingRead.value && !hasReadFailed.value) {
+      void untracked(() => queueRead(DISPLAY_PRIORITY));
+    }
+  });
+
+  return {
+    bytes: source.bytes,
+    receivedBytes,
+    digest,
+    original,
+    hasReadFailed,
+    loadDigest,
+    retryRead,
+    retainOriginal,
+  };
+}
