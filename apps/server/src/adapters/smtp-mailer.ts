@@ -4,12 +4,22 @@ import type { Mailer } from '../ports/mailer';
 const TIMEOUT_MS = 30_000;
 const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1', '[::1]'];
 
-/** Query parameters of `smtpUrl`, such as `requireTLS=false`, override the transport options. */
+/**
+ * nodemailer sends credentials and codes in clear text when the server offers no STARTTLS. That is refused
+ * beyond loopback, unless the operator has written `requireTLS=false`.
+ */
+export function applyTlsDefault(smtpUrl: string): string {
+  const url = new URL(smtpUrl);
+  if (!LOOPBACK_HOSTNAMES.includes(url.hostname) && !url.searchParams.has('requireTLS')) {
+    url.searchParams.set('requireTLS', 'true');
+  }
+  return url.href;
+}
+
+/** Query parameters of `smtpUrl` override the transport options. */
 export function createSmtpMailer(smtpUrl: string, from: string): Mailer {
   const transport = createTransport({
-    url: smtpUrl,
-    // Without it, nodemailer sends the credentials and codes in clear text when STARTTLS is not offered.
-    requireTLS: !LOOPBACK_HOSTNAMES.includes(new URL(smtpUrl).hostname),
+    url: applyTlsDefault(smtpUrl),
     connectionTimeout: TIMEOUT_MS,
     socketTimeout: TIMEOUT_MS,
   });

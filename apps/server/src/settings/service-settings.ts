@@ -1,5 +1,6 @@
 import { createPrivateKey } from 'node:crypto';
 import { readFileSync } from 'node:fs';
+import { MAX_TIMESTAMP_TOKEN_COUNT } from '@photo-proof/protocol';
 import parseAddresses from 'nodemailer/lib/addressparser';
 import * as z from 'zod';
 import { createListSetting } from './parse-settings';
@@ -41,7 +42,12 @@ export const serviceSettingsSchema = z.object({
   GOOGLE_KEY_SET_URL: httpUrlSchema.default('https://www.googleapis.com/oauth2/v3/certs'),
   PLAY_INTEGRITY_URL: httpUrlSchema.default('https://playintegrity.googleapis.com'),
   ATTESTATION_STATUS_URL: httpUrlSchema.default('https://android.googleapis.com/attestation/status'),
-  TIMESTAMP_AUTHORITY_URLS: createListSetting(httpUrlSchema).default([]),
+  TIMESTAMP_AUTHORITY_URLS: createListSetting(httpUrlSchema)
+    .refine(
+      (urls) => urls.length <= MAX_TIMESTAMP_TOKEN_COUNT,
+      `expected at most ${MAX_TIMESTAMP_TOKEN_COUNT} URLs`,
+    )
+    .default([]),
 });
 
 export type ServiceSettings = z.output<typeof serviceSettingsSchema>;

@@ -22,7 +22,8 @@ export function composeCodeMail(to: string, purpose: CodePurpose, code: string):
   const paragraphs = [
     instruction,
     code,
-    `It works once, within ${CODE_LIFETIME_MINUTES} minutes of your request. Never share it with anyone.`,
+    `It works once, within ${CODE_LIFETIME_MINUTES} minutes of your request. ` +
+      'If you asked more than once, use the newest code. Never share it with anyone.',
     'If you did not ask for a code, you can ignore this message.',
   ];
   return { to, subject, text: paragraphs.join('\n\n') };

@@ -11,8 +11,8 @@ import { enqueueJob, type Job } from '../../jobs/job';
 import type { TimestampAuthority } from '../../ports/timestamp-authority';
 import { loadTrustDocument, type TrustDependencies } from '../trust/trust-document';
 
-/** Spans about a month. */
-const MAX_ATTEMPT_COUNT = 130;
+/** Retries for about a month, behind other jobs so that the backlog of an outage cannot delay them. */
+const ENQUEUE_OPTIONS = { maxAttempts: 130, priority: 10 };
 
 /** Rejects unless the token verifies, since a pack with an invalid token gets a lower verdict. */
 async function requestVerifiedToken(
@@ -77,11 +77,6 @@ export async function queueTimestamps(
   packId: string,
 ): Promise<void> {
   for (const { url } of timestampAuthorities) {
-    await enqueueJob(
-      transaction,
-      timestampJob,
-      { pack_id: packId, authority_url: url },
-      { maxAttempts: MAX_ATTEMPT_COUNT },
-    );
+    await enqueueJob(transaction, timestampJob, { pack_id: packId, authority_url: url }, ENQUEUE_OPTIONS);
   }
 }
