@@ -15,6 +15,8 @@ const transformedPackages = [
   'canonicalize',
   'ky/',
   'mobx',
+  'p-limit',
+  'yocto-queue',
 ];
 
 export default {
@@ -25,6 +27,8 @@ export default {
     '<rootDir>/test/acceptance/**/*.test.tsx',
   ],
   setupFiles: ['<rootDir>/apps/mobile-dev/test/support/set-up-libraries.ts'],
+  globalSetup: '<rootDir>/apps/mobile/test/support/server/global-setup.mjs',
+  globalTeardown: '<rootDir>/apps/mobile/test/support/server/global-teardown.mjs',
   testTimeout: 60_000,
   // Its package exports only an `import` condition, which Jest's CommonJS resolver does not match.
   moduleNameMapper: { '^canonicalize$': fileURLToPath(import.meta.resolve('canonicalize')) },

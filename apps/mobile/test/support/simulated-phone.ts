@@ -1,0 +1,42 @@
+import { createFakePhone, createFakePorts } from '@photo-proof/mobile-dev';
+import { when } from 'mobx';
+import { createServices } from '../../src/create-services';
+import { createUser, SERVER_URL } from './test-server';
+
+const servicesByPhone = new Map();
+
+afterEach(() => {
+  for (const phone of servicesByPhone.keys()) killApp(phone);
+});
+
+export function killApp(phone) {
+  phone.killApp();
+  servicesByPhone.get(phone)?.stop();
+  servicesByPhone.delete(phone);
+}
+
+/** Kills the app if it runs on `phone`, starts it, and waits until it has read its storage. */
+export async function startApp(phone, settings = {}) {
+  killApp(phone);
+  const services = createServices(createFakePorts(phone, { apiUrl: SERVER_URL, ...settings }));
+  servicesByPhone.set(phone, services);
+  await when(() => services.session.status !== 'starting');
+  return services;
+}
+
+/** Resolves to the stores of the account that is signed in after the restart. */
+export async function restartApp(phone) {
+  return (await startApp(phone)).session.current;
+}
+
+/** A new phone, signed in to `user` or a new account, with no request under way. `app` holds the account's stores. */
+export async function createSignedInPhone({ user, settings, ...userOptions } = {}) {
+  const signedInUser = user ?? (await createUser(userOptions));
+  const phone = await createFakePhone();
+  phone.setPermission('location', 'granted');
+  const services = await startApp(phone, settings);
+  const { session } = services;
+  await session.signIn({ email: signedInUser.email, password: signedInUser.password });
+  await session.current.synchronize();
+  return { phone, user: signedInUser, services, session, app: session.current };
+}
