@@ -1,0 +1,31 @@
+import { useState } from 'react';
+import { getErrorCode } from '../../errors/app-error';
+import { describeError } from '../../ui/describe-error';
+
+export interface AuthRequest {
+  /** Never rejects: a failure becomes `errorMessage`. */
+  send: (request: () => Promise<unknown>) => Promise<void>;
+  isSending: boolean;
+  errorMessage: string | null;
+}
+
+export function useAuthRequest(): AuthRequest {
+  const [isSending, setIsSending] = useState(false);
+  const [errorMessage, setErrorMessage] = useState<string | null>(null);
+
+  async function send(request: () => Promise<unknown>): Promise<void> {
+    if (isSending) return;
+    setIsSending(true);
+    setErrorMessage(null);
+    try {
+      await request();
+    } catch (error) {
+      const code = getErrorCode(error);
+      setErrorMessage(code === 'network_error' ? "Can't reach sign-in, retry" : describeError(code));
+    } finally {
+      setIsSending(false);
+    }
+  }
+
+  return { send, isSending, errorMessage };
+}

@@ -1,0 +1,52 @@
+import { describeLocation, getCaptureLabel } from '@photo-proof/protocol/presentation';
+import { observer } from 'mobx-react-lite';
+import { useState, type ReactNode } from 'react';
+import type { ScreenProps } from '../../navigation/routes';
+import { Footer } from '../../ui/footer';
+import { formatDate, formatExactTime } from '../../ui/format-dates';
+import { Header } from '../../ui/header';
+import { MediaViewer } from '../../ui/media-viewer';
+import { UNTITLED_PACK } from '../../ui/pack-text';
+import { Screen } from '../../ui/screen';
+import { Stack } from '../../ui/stack';
+import { Text } from '../../ui/text';
+import { MAX_FIXED_FONT_SCALE } from '../../ui/theme';
+import { MissingPack } from './missing-pack';
+import { usePackDetail } from './use-pack-detail';
+
+export const GalleryScreen = observer(function GalleryScreen({ route }: ScreenProps<'Gallery'>): ReactNode {
+  const store = usePackDetail(route.params.packId);
+  const [position, setPosition] = useState(route.params.position);
+  const record = store.captures[position]?.record;
+  if (!record) return <MissingPack store={store} />;
+
+  const items = store.captures.map(({ record: { kind }, previewUri, originalUrl }, itemPosition) => ({
+    kind,
+    label: getCaptureLabel(kind, itemPosition + 1),
+    uri: previewUri,
+    originalUri: originalUrl,
+  }));
+
+  return (
+    <Screen>
+      <Header
+        overline={store.detail?.title ?? UNTITLED_PACK}
+        title={getCaptureLabel(record.kind, position + 1)}
+      />
+      <MediaViewer items={items} position={position} onPositionChange={setPosition} />
+      <Footer>
+        <Stack gap={2}>
+          {record.caption !== null && (
+            <Text maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>{record.caption}</Text>
+          )}
+          <Text variant="secondary" color="textMuted" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
+            {formatDate(record.captured_at)} · {formatExactTime(record.captured_at)}
+          </Text>
+          <Text variant="mono" color="textMuted" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
+            {describeLocation(record)}
+          </Text>
+        </Stack>
+      </Footer>
+    </Screen>
+  );
+});
