@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
-import { getMapDataPath } from '../src/features/maps/map-data';
+import { getMapDataPath, type MapData } from '../src/features/maps/map-data';
 import { getFontPath, type FontName } from '../src/features/typesetting/font-files';
 
 const require = createRequire(import.meta.url);
@@ -57,14 +57,14 @@ export async function buildDocumentAssets(assetsDirectory: string): Promise<void
   }
   const { reduceDetailedShapes, reduceOverviewShapes } = await import('./reduce-shapes');
   const { reduceTowns } = await import('./reduce-towns');
-  await writeAtomically(
-    getMapDataPath(assetsDirectory, 'detailed-shapes'),
-    JSON.stringify(reduceDetailedShapes()),
-  );
-  await writeAtomically(
-    getMapDataPath(assetsDirectory, 'overview-shapes'),
-    JSON.stringify(reduceOverviewShapes()),
-  );
-  await writeAtomically(getMapDataPath(assetsDirectory, 'towns'), JSON.stringify(reduceTowns()));
+  const mapData: MapData = {
+    'detailed-shapes': reduceDetailedShapes(),
+    'overview-shapes': reduceOverviewShapes(),
+    'all-towns': reduceTowns(Infinity),
+    'overview-towns': reduceTowns(1),
+  };
+  for (const [name, data] of Object.entries(mapData)) {
+    await writeAtomically(getMapDataPath(assetsDirectory, name as keyof MapData), JSON.stringify(data));
+  }
   await writeAtomically(stampPath, inputHash);
 }

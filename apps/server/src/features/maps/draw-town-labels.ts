@@ -3,11 +3,11 @@ import { areBoxesOverlapping, isInsideBox, MAP_FRAME, type Box, type MapView, ty
 import { outlineText, type LabelStyle } from './outline-text';
 import type { Town } from './towns';
 
-const MAX_LABEL_COUNT = 20;
-const MAX_CANDIDATE_COUNT = 150;
+const MAX_LABEL_COUNT = 24;
+const MAX_CANDIDATE_COUNT = 600;
 const LABEL_MARGIN = 12;
-/** The second gap clears a pin that stands on the town. */
-const MAIN_LABEL_GAPS = [12, 36, 60];
+/** The wider gaps clear a pin that stands on the town. */
+const MAIN_LABEL_GAPS = [12, 22, 32, 44, 60];
 const LABEL_GAPS = [12];
 
 const MAIN_STYLE: LabelStyle = { fontName: 'semibold', size: 36, color: COLORS.text, hasHalo: true };
@@ -23,18 +23,19 @@ export function isBoxFree(box: Box, occupiedBoxes: Box[]): boolean {
   );
 }
 
-/** Labels `towns` in order, skipping any whose label has no room. The first is the map's main town. */
+/** Labels `mainTown` and then `towns` in order, skipping any whose label has no room. */
 export function drawTownLabels(
   assetsDirectory: string,
   view: MapView,
-  towns: Town[],
+  { mainTown, towns }: { mainTown: Town | undefined; towns: Town[] },
   reservedBoxes: Box[],
 ): string {
   const occupiedBoxes = [...reservedBoxes];
   const labels: string[] = [];
-  for (const [index, town] of towns.slice(0, MAX_CANDIDATE_COUNT).entries()) {
+  const otherTowns = towns.filter((town) => town.name !== mainTown?.name).slice(0, MAX_CANDIDATE_COUNT);
+  for (const town of mainTown ? [mainTown, ...otherTowns] : otherTowns) {
     if (labels.length === MAX_LABEL_COUNT) break;
-    const isMain = index === 0;
+    const isMain = town === mainTown;
     const [x, y] = view.projection(town.position) as Point;
     if (!isMain && !isBoxFree({ x, y, width: 1, height: 1 }, occupiedBoxes)) continue;
 

@@ -19,12 +19,15 @@ export type StoredTown = [
   regionCode: string,
 ];
 
+/** The JSON of a `StoredTown[]` for each `getTownCellKey`. */
+export type TownCells = Record<string, string>;
+
 /** What `scripts/build-document-assets.ts` writes. The values stay encoded until a map needs them. */
 export interface MapData {
   'detailed-shapes': StoredShape[];
   'overview-shapes': StoredShape[];
-  /** The JSON of a `StoredTown[]` for each `getTownCellKey`. */
-  towns: Record<string, string>;
+  'all-towns': TownCells;
+  'overview-towns': TownCells;
 }
 
 const dataByPath = new Map<string, unknown>();

@@ -58,7 +58,7 @@ export async function createRegionMap(
   assetsDirectory: string,
   center: Position,
   minMetersPerPixel: number,
-  mainTown: Town | null,
+  mainTown: Town | undefined,
 ): Promise<BaseMap> {
   const { view, towns } = await findPopulatedView(
     assetsDirectory,
@@ -66,11 +66,12 @@ export async function createRegionMap(
     Math.max(minMetersPerPixel, MIN_METERS_PER_PIXEL),
   );
   const shapes = await drawShapes(assetsDirectory, view, drawTownAreas(view, towns));
-  const labelledTowns = mainTown ? [mainTown, ...towns.filter((town) => town.name !== mainTown.name)] : towns;
   return {
     view,
     attribution: 'Natural Earth · US Census Bureau',
     draw: (reservedBoxes) =>
-      shapes + drawGraticule(view) + drawTownLabels(assetsDirectory, view, labelledTowns, reservedBoxes),
+      shapes +
+      drawGraticule(view) +
+      drawTownLabels(assetsDirectory, view, { mainTown, towns }, reservedBoxes),
   };
 }

@@ -1,15 +1,12 @@
 import { createBoundedQueue } from '../previews/bounded-queue';
 import type { Share } from '../shares/share';
-import { listFixes } from './fixes';
 import type { MapDependencies } from './render-map';
 
 const mapQueue = createBoundedQueue({ name: 'map', concurrency: 1, maxWaitingCount: 64 });
 
 /** A 1200 x 720 PNG of every position that the share shows. Null if it shows none. */
 export async function renderShareMap(dependencies: MapDependencies, share: Share): Promise<Buffer | null> {
-  const fixes = share.packs.flatMap(({ pack }) => listFixes(pack));
-  if (fixes.length === 0) return null;
   // Imported on first use, to keep the font and tile libraries out of the server's start-up.
   const { renderMap } = await import('./render-map');
-  return mapQueue.run(() => renderMap(dependencies, fixes));
+  return mapQueue.run(() => renderMap(dependencies, share));
 }

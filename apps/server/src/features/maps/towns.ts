@@ -4,6 +4,7 @@ import { getTownCellKey, loadMapData, type StoredTown } from './map-data';
 /** A position is "near" a town up to this far beyond its estimated edge. */
 const NEAR_DISTANCE_METERS = 20_000;
 const NEAR_SEARCH_RADIUS_METERS = 70_000;
+const MAX_DETAILED_RADIUS_METERS = 500_000;
 const PEOPLE_PER_SQUARE_METER = 3000 / 1e6;
 /** A place inside a city this many times its size is taken for one of its neighbourhoods. */
 const PARENT_POPULATION_RATIO = 8;
@@ -29,13 +30,16 @@ export function isNearTown(town: Town, position: Position): boolean {
   return getDistanceToEdge(town, position) <= NEAR_DISTANCE_METERS;
 }
 
-/** Largest first. */
+/** Largest first. A search across a continent gets only the largest town of each cell. */
 export async function findTowns(
   assetsDirectory: string,
   center: Position,
   radiusMeters: number,
 ): Promise<Town[]> {
-  const cells = await loadMapData(assetsDirectory, 'towns');
+  const cells = await loadMapData(
+    assetsDirectory,
+    radiusMeters <= MAX_DETAILED_RADIUS_METERS ? 'all-towns' : 'overview-towns',
+  );
   const { west, south, east, north } = getCircleBounds(center, radiusMeters);
   const storedTowns: StoredTown[] = [];
   for (let lat = Math.floor(south); lat <= north; lat++) {
@@ -66,7 +70,12 @@ export function findLowestScoring(towns: Town[], getScore: (town: Town) => numbe
 /** The name that a person at `position` would give for where they are. Null far from any town. */
 export async function findNearbyTown(assetsDirectory: string, position: Position): Promise<Town | null> {
   const candidates = await findTowns(assetsDirectory, position, NEAR_SEARCH_RADIUS_METERS);
-  const towns = candidates.filter((town) => isNearTown(town, position));
+  const nearTowns = candidates.filter((town) => isNearTown(town, position));
+  // A large city's circle reaches across borders, so the closest centre decides the state and the country.
+  const closestTown = findLowestScoring(nearTowns, (town) => getDistanceMeters(town.position, position));
+  const towns = nearTowns.filter(
+    (town) => town.countryCode === closestTown?.countryCode && town.regionCode === closestTown.regionCode,
+  );
   const enclosingTowns = towns.filter((town) => getDistanceToEdge(town, position) <= 0);
   const localTown = findLowestScoring(
     enclosingTowns,
@@ -75,10 +84,7 @@ export async function findNearbyTown(assetsDirectory: string, position: Position
   if (!localTown) return findLowestScoring(towns, (town) => getDistanceToEdge(town, position)) ?? null;
 
   const parentCity = enclosingTowns.find(
-    (town) =>
-      town.population >= PARENT_POPULATION_RATIO * localTown.population &&
-      town.countryCode === localTown.countryCode &&
-      town.regionCode === localTown.regionCode,
+    (town) => town.population >= PARENT_POPULATION_RATIO * localTown.population,
   );
   return parentCity ?? localTown;
 }

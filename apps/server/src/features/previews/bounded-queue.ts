@@ -14,6 +14,12 @@ export interface BoundedQueue {
   run<Result>(task: () => Promise<Result>): Promise<Result>;
 }
 
+export function createBusyError(reason: string): ApiError {
+  return new ApiError('service_unavailable', `${reason}; try again shortly`, {
+    'retry-after': String(RETRY_AFTER_SECONDS),
+  });
+}
+
 /** Caps the CPU and memory that anonymous requests can claim in this process. */
 export function createBoundedQueue({
   name,
@@ -24,9 +30,7 @@ export function createBoundedQueue({
   return {
     async run(task) {
       if (limit.activeCount + limit.pendingCount >= concurrency + maxWaitingCount) {
-        throw new ApiError('service_unavailable', `the ${name} queue is full; try again shortly`, {
-          'retry-after': String(RETRY_AFTER_SECONDS),
-        });
+        throw createBusyError(`the ${name} queue is full`);
       }
       return limit(task);
     },

@@ -1,6 +1,7 @@
 /** The light palette of LOOK.md, for the PDF and the map. */
 export const COLORS = {
   band: '#0B3157',
+  bandGrid: '#1C3F63',
   onBand: '#FFFFFF',
   onBandMuted: '#B9D2EC',
   background: '#F3F7FB',

@@ -24,12 +24,16 @@ export function selectFont(
   });
 }
 
+export function formatCodePoint(character: string): string {
+  return `[U+${character.codePointAt(0)!.toString(16).toUpperCase().padStart(4, '0')}]`;
+}
+
 /** Writes a control character, or one that no font has, as `[U+1234]`, so that it is never dropped. */
 export function replaceMissingCharacters(assetsDirectory: string, text: string): string {
   return text.replace(/[^ -~]/gu, (character) => {
     if (!/\p{Control}/u.test(character) && selectFont(assetsDirectory, character, 'regular'))
       return character;
-    return `[U+${character.codePointAt(0)!.toString(16).toUpperCase().padStart(4, '0')}]`;
+    return formatCodePoint(character);
   });
 }
 

@@ -1,0 +1,77 @@
+import PDFDocument from 'pdfkit';
+import { getFontPath } from '../../typesetting/font-files';
+import type { Block, OptionalBlock } from './blocks';
+
+export type Paper = 'letter' | 'a4';
+
+/** Office printers cannot reach the edge, and courts stamp filings along the top. */
+export const PAGE_MARGIN = 42;
+export const HEADER_HEIGHT = 22;
+export const FOOTER_HEIGHT = 20;
+export const BLOCK_GAP = 10;
+
+export interface Sheet {
+  document: PDFKit.PDFDocument;
+  assetsDirectory: string;
+  /** Of the area between the margins. */
+  width: number;
+  /** Where the next block goes. */
+  y: number;
+  /** Where content must end. */
+  bottom: number;
+  /** The header of the next page that content flows onto. */
+  sectionTitle: string;
+  /** Each page's header. Null for a page that starts with a title band. */
+  pageHeaders: (string | null)[];
+}
+
+export function createSheet(assetsDirectory: string, paper: Paper, title: string, createdAt: Date): Sheet {
+  const [pageWidth, pageHeight] = paper === 'a4' ? [595.28, 841.89] : [612, 792];
+  const document = new PDFDocument({
+    size: [pageWidth, pageHeight],
+    margin: 0,
+    autoFirstPage: false,
+    // Only the pages' drawing commands are held back, for "Page 3 of 12". Pictures are written at once.
+    bufferPages: true,
+    font: getFontPath(assetsDirectory, 'regular'),
+    pdfVersion: '1.7',
+    lang: 'en',
+    displayTitle: true,
+    info: { Title: title, Creator: 'Photo Proof', CreationDate: createdAt },
+  });
+  return {
+    document,
+    assetsDirectory,
+    width: pageWidth - 2 * PAGE_MARGIN,
+    y: PAGE_MARGIN,
+    bottom: pageHeight - PAGE_MARGIN - FOOTER_HEIGHT,
+    sectionTitle: '',
+    pageHeaders: [],
+  };
+}
+
+export function startPage(sheet: Sheet, sectionTitle: string, { hasHeader = true } = {}): void {
+  sheet.document.addPage();
+  sheet.sectionTitle = sectionTitle;
+  sheet.pageHeaders.push(hasHeader ? sectionTitle : null);
+  sheet.y = PAGE_MARGIN + (hasHeader ? HEADER_HEIGHT + BLOCK_GAP : 0);
+}
+
+/** The height at which `count` blocks exactly fill a page that has a header. */
+export function getPageShareHeight(sheet: Sheet, count: number): number {
+  return Math.floor((sheet.bottom - PAGE_MARGIN - HEADER_HEIGHT) / count - BLOCK_GAP);
+}
+
+/** Draws `block` below the last one, on a new page if it does not fit. */
+export function appendBlock(sheet: Sheet, block: OptionalBlock, gapAfter = BLOCK_GAP): void {
+  if (!block) return;
+  if (sheet.y + block.height > sheet.bottom) startPage(sheet, sheet.sectionTitle);
+  block.draw(PAGE_MARGIN, sheet.y);
+  sheet.y += block.height + gapAfter;
+}
+
+/** Draws adjoining blocks, such as a table's rows. A page may break between any two. */
+export function appendRows(sheet: Sheet, rows: OptionalBlock[]): void {
+  for (const row of rows) appendBlock(sheet, row, 0);
+  sheet.y += BLOCK_GAP;
+}

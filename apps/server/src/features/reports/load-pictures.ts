@@ -1,0 +1,71 @@
+import type { CaptureRecord } from '@photo-proof/protocol';
+import pLimit from 'p-limit';
+import type { Storage } from '../../ports/storage';
+import { readSealedPhoto } from '../previews/read-sealed-photo';
+import { reducePhoto } from '../previews/reduce-photo';
+import type { Exhibit } from './verify-share';
+
+const DECODE_CONCURRENCY = 3;
+const JPEG_QUALITY = 75;
+/** About 290 dots per inch at the printed size. */
+const MAX_EDGE_PIXELS = 1440;
+const TYPICAL_BYTES_PER_SQUARED_EDGE = 0.13;
+
+/** 25 pictures of this size leave room for the rest of a 10 MB report. */
+const MAX_PICTURE_BYTES = 360_000;
+const MIN_PICTURE_BYTES = 60_000;
+/** Keeps the report of a large collection small enough to e-mail. */
+const TOTAL_PICTURE_BYTES = 18_000_000;
+
+/** pdfkit's handle to an image. It is written once, however often it is drawn, and then frees its bytes. */
+export type Picture = PDFKit.Mixins.ImageSrc;
+
+export type PictureLoader = (exhibit: Exhibit) => Promise<Picture | null>;
+
+/** pdfkit has this method, but its type definitions lack it. */
+interface ImageOpener {
+  openImage(bytes: Buffer): Picture;
+}
+
+async function reduceToSize(photo: Buffer, maxEdgePixels: number, maxBytes: number): Promise<Buffer | null> {
+  const reduced = await reducePhoto(photo, {
+    maxEdgePixels: Math.floor(maxEdgePixels),
+    quality: JPEG_QUALITY,
+  });
+  if (!reduced) return null;
+  if (reduced.jpeg.length <= maxBytes) return reduced.jpeg;
+  const scale = 0.95 * Math.sqrt(maxBytes / reduced.jpeg.length);
+  return reduceToSize(reduced.jpeg, Math.max(reduced.width, reduced.height) * scale, maxBytes);
+}
+
+/**
+ * Reduces each picture from original bytes that it has just matched with the sealed hash. Stored previews
+ * are not used: nothing seals them, so a swapped one would appear beside a check mark.
+ */
+export function createPictureLoader(
+  storage: Storage,
+  document: PDFKit.PDFDocument,
+  exhibitCount: number,
+): PictureLoader {
+  const maxBytes = Math.min(
+    Math.max(TOTAL_PICTURE_BYTES / exhibitCount, MIN_PICTURE_BYTES),
+    MAX_PICTURE_BYTES,
+  );
+  const maxEdgePixels = Math.min(Math.sqrt(maxBytes / TYPICAL_BYTES_PER_SQUARED_EDGE), MAX_EDGE_PIXELS);
+  const limit = pLimit(DECODE_CONCURRENCY);
+  const picturesByRecord = new Map<CaptureRecord, Promise<Picture | null>>();
+
+  async function loadPicture({ packId, record, status }: Exhibit): Promise<Picture | null> {
+    if (record.kind !== 'photo' || status !== 'unchanged') return null;
+    const original = await readSealedPhoto(storage, packId, record);
+    if (!original) throw new Error('a stored file changed or was deleted while its report was rendered');
+    const jpeg = await reduceToSize(original, maxEdgePixels, maxBytes);
+    return jpeg && (document as unknown as ImageOpener).openImage(jpeg);
+  }
+
+  return (exhibit) => {
+    const picture = picturesByRecord.get(exhibit.record) ?? limit(loadPicture, exhibit);
+    picturesByRecord.set(exhibit.record, picture);
+    return picture;
+  };
+}

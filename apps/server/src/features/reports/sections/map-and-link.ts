@@ -1,0 +1,93 @@
+import { formatDate } from '@photo-proof/protocol/presentation';
+import { create as encodeQrCode } from 'qrcode';
+import { MAP_HEIGHT, MAP_WIDTH } from '../../maps/map-view';
+import { COLORS } from '../../typesetting/colors';
+import { stackBlocks, type Block } from '../layout/blocks';
+import { createFact, createLabel, createRow } from '../layout/cells';
+import { appendBlock, type Sheet } from '../layout/sheet';
+import { createText, TEXT_STYLES } from '../layout/text';
+import type { Report } from '../report';
+
+const QR_CODE_SIZE = 92;
+const PADDING = 12;
+
+function createQrCode({ document }: Sheet, url: string): Block {
+  const { modules } = encodeQrCode(url);
+  return {
+    height: QR_CODE_SIZE,
+    draw(x, y) {
+      document
+        .save()
+        .translate(x, y)
+        .scale(QR_CODE_SIZE / modules.size);
+      modules.data.forEach((isDark, index) => {
+        if (isDark) document.rect(index % modules.size, Math.floor(index / modules.size), 1, 1);
+      });
+      document.fill(COLORS.text).restore();
+    },
+  };
+}
+
+function createLinkContent({ sheet, share, publicUrl }: Report, width: number): Block {
+  const url = share.verifyUrl ?? `${publicUrl}/verify`;
+  const availableUntil = new Date(Math.min(...share.packs.map((pack) => pack.availableUntil.getTime())));
+  const instruction = share.verifyUrl
+    ? `Online until ${formatDate(availableUntil.toISOString())}, unless the owner withdraws it.`
+    : 'There is no public link. Ask the owner for the zip, and drop it on this page.';
+  const content = stackBlocks(
+    [
+      createLabel(sheet, 'Check the originals yourself', width),
+      createQrCode(sheet, url),
+      stackBlocks(
+        [
+          createText(sheet, url, { ...TEXT_STYLES.code, color: COLORS.accent }, width),
+          createText(sheet, instruction, TEXT_STYLES.muted, width),
+        ],
+        4,
+      ),
+    ],
+    11,
+  );
+  return {
+    height: content.height,
+    draw(x, y) {
+      content.draw(x, y);
+      sheet.document.link(x, y, width, content.height, url);
+    },
+  };
+}
+
+function createMapContent(sheet: Sheet, map: Buffer | null, width: number): Block {
+  if (!map) {
+    return createFact(
+      sheet,
+      {
+        label: 'Map',
+        value: 'Location unavailable',
+        note: 'No capture in this report has a position. The reason is given beside each one.',
+      },
+      width,
+    );
+  }
+  return {
+    height: (width * MAP_HEIGHT) / MAP_WIDTH,
+    draw: (x, y) => void sheet.document.image(map, x, y, { width }),
+  };
+}
+
+export function appendMapAndLink(report: Report, map: Buffer | null): void {
+  const { sheet } = report;
+  const row = createRow(sheet, [
+    { padding: map ? 0 : PADDING, createContent: (width) => createMapContent(sheet, map, width) },
+    { width: sheet.width / 3, padding: PADDING, createContent: (width) => createLinkContent(report, width) },
+  ]);
+  const notice = createText(
+    sheet,
+    'The pictures in this report are reduced copies, so they do not have the hashes printed beside them. The ' +
+      'hashes belong to the original files, which Photo Proof’s server read and verified again to make this ' +
+      'report. The report itself is not sealed: to rely on it, check the originals.',
+    TEXT_STYLES.muted,
+    sheet.width,
+  );
+  appendBlock(sheet, stackBlocks([row, notice], 7));
+}

@@ -1,0 +1,76 @@
+import {
+  describeCaptureTime,
+  describeDevice,
+  describeLocation,
+  formatLocalTime,
+} from '@photo-proof/protocol/presentation';
+import { describeContents, getPackTitle } from '../describe-share';
+import { stackBlocks, type Block } from '../layout/blocks';
+import { createFactRow, createLabel, type Fact } from '../layout/cells';
+import { createTitleBand } from '../layout/page-frame';
+import { appendRows, type Sheet } from '../layout/sheet';
+import { createText, TEXT_STYLES } from '../layout/text';
+import type { CheckedPack, Exhibit } from '../verify-share';
+import { createVerdictRow, createWarningRows } from './verdict';
+
+function getTimeFact({ label, record, sealedAt }: Exhibit): Fact {
+  return {
+    label: `${label} taken`,
+    value: describeCaptureTime(record, sealedAt).text,
+    style: TEXT_STYLES.small,
+  };
+}
+
+function createTitleBlockRows(sheet: Sheet, { pack, report, exhibits }: CheckedPack): Block[] {
+  const { manifest, seal } = pack;
+  const firstAndLastExhibits = exhibits.filter((_, index) => index === 0 || index === exhibits.length - 1);
+  const locatedExhibit = exhibits.find(({ record }) => record.lat !== null) ?? exhibits[0]!;
+  const style = TEXT_STYLES.small;
+  return [
+    [
+      ...firstAndLastExhibits.map(getTimeFact),
+      {
+        label: 'Sealed',
+        value: formatLocalTime(seal.sealed_at, locatedExhibit.record.utc_offset_minutes),
+        style,
+      },
+    ],
+    [
+      { label: 'Contents', value: describeContents(pack), style },
+      { label: `${locatedExhibit.label} position`, value: describeLocation(locatedExhibit.record), style },
+      { label: 'Taken by (self-declared)', value: manifest.capturer_name ?? 'No name given', style },
+    ],
+    [
+      {
+        label: 'Phone',
+        value:
+          [manifest.device_model, describeDevice(report.device)].filter(Boolean).join(' · ') || 'Unknown',
+        style,
+      },
+    ],
+  ].map((facts) => createFactRow(sheet, facts));
+}
+
+/** The title, the verdict with its warnings, and the title block. */
+export function appendPackSummary(sheet: Sheet, checkedPack: CheckedPack, bandLabel: string): void {
+  appendRows(sheet, [
+    createTitleBand(sheet, bandLabel, getPackTitle(checkedPack.pack)),
+    createVerdictRow(sheet, [checkedPack]),
+    ...createWarningRows(sheet, checkedPack),
+  ]);
+  appendRows(sheet, createTitleBlockRows(sheet, checkedPack));
+}
+
+export function appendNote(sheet: Sheet, { pack }: CheckedPack): void {
+  const [firstLine, ...otherLines] = createText(
+    sheet,
+    pack.manifest.note ?? '',
+    TEXT_STYLES.body,
+    sheet.width,
+  ).lines;
+  if (!firstLine) return;
+  appendRows(sheet, [
+    stackBlocks([createLabel(sheet, 'Note by the owner', sheet.width), firstLine], 2),
+    ...otherLines,
+  ]);
+}
