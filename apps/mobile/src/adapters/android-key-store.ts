@@ -1,8 +1,8 @@
 import { encodeBase64 } from '@photo-proof/protocol/signing';
-import { Mutex } from 'async-mutex';
+import pLimit from 'p-limit';
 import type { NativeKey, NativeKeyStore } from '../../modules/photo-proof/src/native-key-store';
 import type { AttestedKey, BiometricResult, KeyStore } from '../ports/key-store';
-import { getErrorCode } from './get-error-code';
+import { getNativeErrorCode } from './get-native-error-code';
 
 const BIOMETRIC_RESULT_BY_ERROR_CODE: Record<string, BiometricResult> = {
   ERR_KEY_INVALIDATED: { status: 'key_invalidated' },
@@ -12,7 +12,7 @@ const BIOMETRIC_RESULT_BY_ERROR_CODE: Record<string, BiometricResult> = {
 
 export function createAndroidKeyStore(nativeKeyStore: NativeKeyStore): KeyStore {
   // StrongBox has few operation slots, and Keystore aborts the oldest operation when they run out.
-  const signingMutex = new Mutex();
+  const runSerially = pLimit(1);
 
   return {
     async generateDeviceKey(alias, challenge) {
@@ -22,7 +22,7 @@ export function createAndroidKeyStore(nativeKeyStore: NativeKeyStore): KeyStore 
       // In the TEE, because the user waits for this key after tapping Done and StrongBox is slower.
       const options = {
         challenge: encodeBase64(challenge),
-        isStrongBoxBacked: false,
+        usesStrongBox: false,
         requiresBiometric: true,
       };
       const key = await nativeKeyStore.generateKey(alias, options).then(toAttestedKey, () => null);
@@ -33,7 +33,7 @@ export function createAndroidKeyStore(nativeKeyStore: NativeKeyStore): KeyStore 
       return key && toAttestedKey(key);
     },
     deleteKey: (alias) => nativeKeyStore.deleteKey(alias),
-    sign: (alias, message) => signingMutex.runExclusive(() => nativeKeyStore.sign(alias, message)),
+    sign: (alias, message) => runSerially(() => nativeKeyStore.sign(alias, message)),
     async signWithBiometric(alias, message, prompt) {
       try {
         return {
@@ -41,7 +41,7 @@ export function createAndroidKeyStore(nativeKeyStore: NativeKeyStore): KeyStore 
           signature: await nativeKeyStore.signWithBiometric(alias, message, prompt),
         };
       } catch (error) {
-        return BIOMETRIC_RESULT_BY_ERROR_CODE[getErrorCode(error)] ?? { status: 'unavailable' };
+        return BIOMETRIC_RESULT_BY_ERROR_CODE[getNativeErrorCode(error)] ?? { status: 'unavailable' };
       }
     },
   };
@@ -53,10 +53,10 @@ async function generateStrongestKey(
   alias: string,
   challenge: string,
 ): Promise<NativeKey> {
-  const teeOptions = { challenge, isStrongBoxBacked: false, requiresBiometric: false };
+  const teeOptions = { challenge, usesStrongBox: false, requiresBiometric: false };
   if (nativeKeyStore.hasStrongBox()) {
     try {
-      return await nativeKeyStore.generateKey(alias, { ...teeOptions, isStrongBoxBacked: true });
+      return await nativeKeyStore.generateKey(alias, { ...teeOptions, usesStrongBox: true });
     } catch {
       // Some phones advertise StrongBox but cannot generate or attest a key in it.
     }
@@ -65,7 +65,7 @@ async function generateStrongestKey(
     return await nativeKeyStore.generateKey(alias, teeOptions);
   } catch (error) {
     // An unattested key fails `device_attest` in every later pack, so a transient failure must not cause one.
-    if (getErrorCode(error) === 'ERR_KEY_STORE_TRANSIENT') throw error;
+    if (getNativeErrorCode(error) === 'ERR_KEY_STORE_TRANSIENT') throw error;
     return nativeKeyStore.generateKey(alias, { ...teeOptions, challenge: null });
   }
 }

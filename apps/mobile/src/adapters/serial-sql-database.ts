@@ -1,13 +1,13 @@
-import { Mutex } from 'async-mutex';
+import pLimit from 'p-limit';
 import type { SqlConnection, SqlDatabase } from '../ports/sql-database';
 import { rethrowStorageError } from './rethrow-storage-error';
 
 /** Runs one call at a time on `connection`, so that no unrelated statement joins an open transaction. */
 export function createSerialSqlDatabase(connection: SqlConnection): SqlDatabase {
-  const mutex = new Mutex();
+  const runSerially = pLimit(1);
 
   function runExclusive<Result>(task: () => Promise<Result>): Promise<Result> {
-    return mutex.runExclusive(task).catch(rethrowStorageError);
+    return runSerially(task).catch(rethrowStorageError);
   }
 
   return {

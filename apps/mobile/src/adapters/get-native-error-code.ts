@@ -1,4 +1,4 @@
 /** The `code` with which an Expo module rejected, or an empty string. */
-export function getErrorCode(error: unknown): string {
+export function getNativeErrorCode(error: unknown): string {
   return error instanceof Error && 'code' in error ? String(error.code) : '';
 }

@@ -1,0 +1,52 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+import { nativeFiles } from '../../modules/photo-proof';
+import type { FilePath, Files } from '../ports/files';
+import { getAbsolutePath, getFileUri } from './file-locations';
+import { rethrowStorageError } from './rethrow-storage-error';
+
+export function createAndroidFiles(): Files {
+  return {
+    write: (path, bytes) => nativeFiles.write(getAbsolutePath(path), bytes).catch(rethrowStorageError),
+    syncAndHash: (path) => nativeFiles.syncAndHash(getAbsolutePath(path)).catch(rethrowStorageError),
+    getVideoDurationMs: (path) => nativeFiles.getVideoDurationMs(getAbsolutePath(path)),
+    createThumbnail: (sourcePath, targetPath) =>
+      nativeFiles
+        .createThumbnail(getAbsolutePath(sourcePath), getAbsolutePath(targetPath))
+        .catch(rethrowStorageError),
+    exists: async (path) => findEntry(path) !== undefined,
+    async list(path) {
+      const directory = new Directory(getFileUri(path));
+      return directory.exists ? directory.list().map((entry) => entry.name) : [];
+    },
+    delete: async (path) => findEntry(path)?.delete(),
+    getFreeByteCount: () => Paths.availableDiskSpace,
+    getUri: getFileUri,
+    upload: ({ path, url, contentType, onProgress, signal }) =>
+      new File(getFileUri(path)).upload(url, {
+        httpMethod: 'PUT',
+        headers: { 'Content-Type': contentType },
+        onProgress: ({ bytesSent }) => onProgress?.(bytesSent),
+        signal,
+      }),
+    download: (url, path) => downloadAtomically(url, path).catch(rethrowStorageError),
+  };
+}
+
+function findEntry(path: FilePath): File | Directory | undefined {
+  const uri = getFileUri(path);
+  return [new File(uri), new Directory(uri)].find((entry) => entry.exists);
+}
+
+async function downloadAtomically(url: string, path: FilePath): Promise<void> {
+  const target = new File(getFileUri(path));
+  const temporaryPath: FilePath = `${path}.${randomUUID()}.tmp`;
+  target.parentDirectory.create({ intermediates: true, idempotent: true });
+  try {
+    // Without a progress listener, the download blocks the one thread that all Expo modules share.
+    const file = await File.downloadFileAsync(url, new File(getFileUri(temporaryPath)), { onProgress() {} });
+    await file.move(target, { overwrite: true });
+  } finally {
+    findEntry(temporaryPath)?.delete();
+  }
+}
