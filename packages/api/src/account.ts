@@ -13,6 +13,10 @@ export const accountSchema = z.object({
   /** The current billing period; both null on Free. `period_end` is the renewal date. */
   period_start: timeSchema.nullable(),
   period_end: timeSchema.nullable(),
+  /** The end of all paid time: later than `period_end` when further periods are paid ahead. */
+  paid_until: timeSchema.nullable(),
+  /** The tier from `period_end` on. Null on Free. */
+  next_tier: tierSchema.nullable(),
   packs_used: z.int(),
   pack_limit: z.int(),
   pending_payment: checkoutSchema.nullable(),

@@ -64,7 +64,7 @@ export const packDetailSchema = packSummarySchema.extend({
   /** `layer_results`, `verdict` and `warnings` are the server's results at sealing time. */
   layer_results: z.array(layerResultSchema),
   verdict: verdictSchema.nullable(),
-  warnings: z.array(z.object({ code: z.string(), detail: z.string() })),
+  warnings: z.array(z.object({ code: z.string(), detail: z.string(), lowers_verdict: z.boolean() })),
   /** The oldest live link that shows every capture; null once the owner has revoked them all. */
   verify_url: z.string().nullable(),
   links: z.array(linkSchema),

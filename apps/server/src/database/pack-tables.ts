@@ -29,6 +29,8 @@ export interface PacksTable {
   first_slug: string | null;
   verdict: Verdict | null;
   warnings: JSONColumnType<Warning[] | null, string | null | undefined, string | null>;
+  /** The manifest's value. It orders a collection, whose packs may be sealed in any order. */
+  captured_start: string;
   submitted_at: Date;
   sealed_at: Date | null;
   expires_at: Date | null;
@@ -80,7 +82,7 @@ export interface PackTables {
   integrity_decodes: {
     pack_id: string;
     token_sha256: string;
-    is_finished: Generated<boolean>;
+    /** SQL null while the token is being decoded; JSON null if the attestation was unavailable. */
     verdict_json: string | null;
     started_at: Date;
   };

@@ -4,10 +4,11 @@ import { render } from 'preact-render-to-string';
 
 export interface Page {
   title: string;
+  subtitle?: string;
   content: ComponentChildren;
 }
 
-function Layout({ title, content }: Page): VNode {
+function Layout({ title, subtitle, content }: Page): VNode {
   return (
     <html lang="en">
       <head>
@@ -17,11 +18,20 @@ function Layout({ title, content }: Page): VNode {
         <link rel="icon" href="/assets/icon.svg" />
         <link rel="stylesheet" href="/assets/site.css" />
       </head>
-      <body>
+      <body class="narrow">
         <header class="band">
+          <nav aria-label="Site">
+            <span class="brand">Photo Proof</span>
+          </nav>
           <h1>{title}</h1>
+          {subtitle && <p>{subtitle}</p>}
         </header>
-        <main>{content}</main>
+        <main class="sheet">{content}</main>
+        <footer class="footer">
+          <a href="/verify">Check a downloaded pack</a>
+          <a href="/protocol">Protocol</a>
+          <a href="/privacy">Privacy</a>
+        </footer>
       </body>
     </html>
   );

@@ -1,4 +1,6 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
+import { addMinutes } from 'date-fns/addMinutes';
+import { getUnixTime } from 'date-fns/getUnixTime';
 import type { FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import type { Dependencies } from '../dependencies';
@@ -6,7 +8,7 @@ import { ApiError } from './api-error';
 
 export type UrlSigner = Pick<Dependencies, 'settings' | 'clock'>;
 
-const URL_LIFETIME_SECONDS = 15 * 60;
+const URL_LIFETIME_MINUTES = 15;
 
 export const signedQuerySchema = z.object({ expires: z.string(), signature: z.string() });
 
@@ -15,13 +17,13 @@ function computeSignature({ settings }: UrlSigner, path: string, expires: string
 }
 
 /** The signature covers the path and the expiry, so the path must hold everything that the URL grants. */
-export function signPath(signer: UrlSigner, path: string): string {
-  const expires = String(Math.floor(signer.clock.now().getTime() / 1000) + URL_LIFETIME_SECONDS);
+export function signPath(signer: UrlSigner, path: string, expiresAt?: Date): string {
+  const expires = String(getUnixTime(expiresAt ?? addMinutes(signer.clock.now(), URL_LIFETIME_MINUTES)));
   return `${path}?expires=${expires}&signature=${computeSignature(signer, path, expires)}`;
 }
 
-export function signUrl(signer: UrlSigner, path: string): string {
-  return signer.settings.PUBLIC_URL + signPath(signer, path);
+export function signUrl(signer: UrlSigner, path: string, expiresAt?: Date): string {
+  return signer.settings.PUBLIC_URL + signPath(signer, path, expiresAt);
 }
 
 export function assertValidSignedUrl(signer: UrlSigner, request: FastifyRequest): void {

@@ -11,20 +11,19 @@ export function createListSetting<Item>(itemSchema: z.ZodType<Item, string>): z.
     .pipe(z.array(itemSchema));
 }
 
-/** An empty value counts as missing. The error names every bad setting and never prints a value. */
+/** The error names every bad setting and never prints a value. */
 export function parseSettings<Schema extends z.ZodType>(
   schema: Schema,
   environment: Environment,
 ): z.output<Schema> {
-  const values = Object.fromEntries(
-    Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]),
-  );
-  const result = schema.safeParse(values);
+  const result = schema.safeParse(environment);
   if (result.success) return result.data;
 
   const lines = result.error.issues.map((issue) => {
     const name = String(issue.path[0]);
-    return values[name] === undefined ? `${name} is not set.` : `${name} is malformed: ${issue.message}.`;
+    return environment[name] === undefined
+      ? `${name} is not set.`
+      : `${name} is malformed: ${issue.message}.`;
   });
   throw new StartupError(
     [...lines, 'Settings come from the environment or .env; see .env.example.'].join('\n'),

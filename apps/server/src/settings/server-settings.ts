@@ -7,7 +7,7 @@ const portSchema = z.coerce.number().int().min(0).max(65_535);
 export const serverSettingsSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL'),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(16),
-  HOST: z.string().default('localhost'),
+  HOST: z.string().default('127.0.0.1'),
   PORT: portSchema.default(3000),
   PUBLIC_URL: z
     .url({ protocol: /^https?$/, abort: true })

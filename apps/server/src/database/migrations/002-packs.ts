@@ -57,6 +57,7 @@ export const PACKS_MIGRATION = `
     first_slug text,
     verdict text,
     warnings jsonb,
+    captured_start text not null,
     submitted_at timestamptz not null,
     sealed_at timestamptz,
     expires_at timestamptz,
@@ -87,7 +88,6 @@ export const PACKS_MIGRATION = `
   create table integrity_decodes (
     pack_id uuid not null references packs on delete cascade,
     token_sha256 text not null,
-    is_finished boolean not null default false,
     verdict_json text,
     started_at timestamptz not null,
     primary key (pack_id, token_sha256)

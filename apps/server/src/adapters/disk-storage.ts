@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+import { mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import type { Storage } from '../ports/storage';
+
+const BUFFER_BYTES = 1024 * 1024;
+
+function ignoreMissingFile(error: NodeJS.ErrnoException): null {
+  if (error.code === 'ENOENT') return null;
+  throw error;
+}
+
+async function syncDirectory(directory: string): Promise<void> {
+  const handle = await open(directory, 'r');
+  try {
+    await handle.sync();
+  } finally {
+    await handle.close();
+  }
+}
+
+export function createDiskStorage(rootDirectory: string): Storage {
+  const resolveKey = (key: string): string => path.resolve(rootDirectory, key);
+  // On the same file system as the packs, so that a rename is atomic.
+  const stagingDirectory = resolveKey('staging');
+  const createStagingPath = (): string => path.join(stagingDirectory, randomUUID());
+
+  return {
+    async stage(key, body) {
+      const stagingPath = createStagingPath();
+      const discard = (): Promise<void> => rm(stagingPath, { force: true });
+      // Opened first: a stream that fails while it is still opening would create the file after `discard`.
+      const handle = await open(stagingPath, 'wx');
+      try {
+        // `flush` calls fsync before the stream closes.
+        await pipeline(body, handle.createWriteStream({ flush: true, highWaterMark: BUFFER_BYTES }));
+      } catch (error) {
+        await discard();
+        throw error;
+      }
+
+      async function commit(): Promise<void> {
+        const directory = path.dirname(resolveKey(key));
+        await mkdir(directory, { recursive: true });
+        await rename(stagingPath, resolveKey(key));
+        await Promise.all([syncDirectory(directory), syncDirectory(path.dirname(directory))]);
+      }
+      return { commit, discard };
+    },
+
+    async getSize(key) {
+      const stats = await stat(resolveKey(key)).catch(ignoreMissingFile);
+      return stats?.size ?? null;
+    },
+
+    async read(key, range) {
+      const handle = await open(resolveKey(key), 'r').catch(ignoreMissingFile);
+      return handle?.createReadStream({ ...range, highWaterMark: BUFFER_BYTES }) ?? null;
+    },
+
+    async listKeys(directory) {
+      const names = await readdir(resolveKey(directory)).catch(ignoreMissingFile);
+      return (names ?? []).map((name) => `${directory}/${name}`);
+    },
+
+    deleteFile: (key) => rm(resolveKey(key), { force: true }),
+
+    deleteDirectory: (directory) => rm(resolveKey(directory), { force: true, recursive: true }),
+
+    async discardStagedBefore(time) {
+      for (const name of await readdir(stagingDirectory)) {
+        const stagingPath = path.join(stagingDirectory, name);
+        const stats = await stat(stagingPath).catch(ignoreMissingFile);
+        if (stats && stats.mtime < time) await rm(stagingPath, { force: true });
+      }
+    },
+
+    async checkHealth() {
+      await mkdir(stagingDirectory, { recursive: true, mode: 0o700 });
+      const probePath = createStagingPath();
+      try {
+        await writeFile(probePath, 'probe');
+      } finally {
+        await rm(probePath, { force: true });
+      }
+    },
+  };
+}

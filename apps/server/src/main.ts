@@ -1,0 +1,10 @@
+import { closeOnSignal } from './close-on-signal';
+import { createProductionOptions } from './production-options';
+import { startServer } from './start-server';
+import { exitOnStartupError } from './startup-error';
+
+const server = await createProductionOptions().then(startServer).catch(exitOnStartupError);
+closeOnSignal(server.close);
+
+const { logger, settings, sealKey } = server.dependencies;
+logger.info({ port: settings.PORT, server_key_id: sealKey.id }, 'server started');
