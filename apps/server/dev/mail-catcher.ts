@@ -1,29 +1,38 @@
+import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import path from 'node:path';
+import { Worker } from 'node:worker_threads';
 import getPort from 'get-port';
-import { MailDev } from 'maildev';
 
 const HOST = '127.0.0.1';
-const PREFERRED_WEB_PORT = 1080;
 
 export interface MailCatcher {
   smtpUrl: string;
   /** The inbox page. `/api/email` lists the mail as JSON. */
   webUrl: string;
+  waitUntilListening(): Promise<unknown>;
   close(): Promise<void>;
 }
 
+/** Runs MailDev on two free ports. It is slow to import, so it loads in its own thread. */
 export async function startMailCatcher(): Promise<MailCatcher> {
-  const mailDirectory = await mkdtemp(join(tmpdir(), 'photo-proof-mail-'));
-  const webPort = await getPort({ host: HOST, port: PREFERRED_WEB_PORT });
-  const mailDev = new MailDev({ ip: HOST, smtp: 0, webIp: HOST, web: webPort, mailDirectory, silent: true });
-  const { smtp } = await mailDev.start();
+  const mailDirectory = await mkdtemp(path.join(tmpdir(), 'photo-proof-mail-'));
+  const smtpPort = await getPort({ host: HOST });
+  const webPort = await getPort({ host: HOST });
+  const worker = new Worker(new URL('./mail-catcher-worker.js', import.meta.url), {
+    workerData: { ip: HOST, smtp: smtpPort, webIp: HOST, web: webPort, mailDirectory, silent: true },
+    execArgv: [],
+    // Keeps MailDev's start-up line off the terminal.
+    stdout: true,
+  });
+  const listening = once(worker, 'message');
   return {
-    smtpUrl: `smtp://${HOST}:${smtp.getPort()}`,
+    smtpUrl: `smtp://${HOST}:${smtpPort}`,
     webUrl: `http://${HOST}:${webPort}`,
+    waitUntilListening: () => listening,
     async close() {
-      await mailDev.stop();
+      await worker.terminate();
       await rm(mailDirectory, { recursive: true, force: true });
     },
   };

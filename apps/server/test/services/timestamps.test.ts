@@ -2,14 +2,14 @@ import { X509Certificate } from 'node:crypto';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { getMediaPath, hashBytes, parsePack, parseTrustDocument, verifyPack } from '@photo-proof/protocol';
 import { createSimulatedTimestampAuthority } from '@photo-proof/protocol/dev/timestamp-authority';
-import { afterAll, beforeEach, expect, test } from 'vitest';
+import { afterAll, beforeEach, expect, onTestFinished, test } from 'vitest';
 import { createHttpTimestampAuthority } from '../../src/adapters/http-timestamp-authority';
 import { timestampJob } from '../../src/features/timestamps/timestamp-job';
 import { createSealedPack } from '../support/packs';
 import { useTestServer } from '../support/use-test-server';
 import { createUser } from '../support/users';
+import { verifyLink } from '../support/verify-link';
 import { NO_RESPONSE, useLocalHttpServer } from './local-http-server';
 import { retryQueuedJobs } from './queued-jobs';
 
@@ -41,18 +41,11 @@ beforeEach(() => {
   service.respond = respondWithToken;
 });
 
-function runTimestampJob(pack) {
-  return timestampJob.run(server.dependencies, { pack_id: pack.id, authority_url: AUTHORITY_URLS[0] });
-}
-
-async function downloadAndVerify({ slug }) {
-  const pack = parsePack((await server.request('GET', `/v/${slug}/pack.json`)).bytes);
-  const trustDocument = parseTrustDocument((await server.request('GET', '/keys')).bytes);
-  const { bytes } = await server.request('GET', `/v/${slug}/media/0`);
-  const files = new Map([
-    [getMediaPath({ index: 0, mime: 'image/jpeg' }), { sha256: hashBytes(bytes), bytes: bytes.length }],
-  ]);
-  return verifyPack({ pack, trustDocument, files });
+function runTimestampJob(pack, database = server.database) {
+  return timestampJob.run(
+    { ...server.dependencies, database },
+    { pack_id: pack.id, authority_url: AUTHORITY_URLS[0] },
+  );
 }
 
 function findStoredTokens(pack) {
@@ -68,7 +61,7 @@ test('the downloaded pack verifies with a token of each authority', async () => 
 
   await server.runQueuedJobs();
 
-  const report = await downloadAndVerify(pack);
+  const report = await verifyLink(pack.verifyUrl);
   expect(report.verdict).toBe('verified');
   expect(report.timestamps).toHaveLength(2);
 });
@@ -79,7 +72,7 @@ test('an outage of one authority does not delay the other', async () => {
 
   await server.runQueuedJobs();
 
-  expect((await downloadAndVerify(pack)).timestamps).toHaveLength(1);
+  expect((await verifyLink(pack.verifyUrl)).timestamps).toHaveLength(1);
 });
 
 test('obtains the tokens after an outage', async () => {
@@ -90,7 +83,7 @@ test('obtains the tokens after an outage', async () => {
 
   await retryQueuedJobs(server);
 
-  expect((await downloadAndVerify(pack)).timestamps).toHaveLength(2);
+  expect((await verifyLink(pack.verifyUrl)).timestamps).toHaveLength(2);
 });
 
 test('a repeated job keeps the first token', async () => {
@@ -113,7 +106,16 @@ test('does not store a token with a bad signature', async () => {
 
   await expect(runTimestampJob(pack)).rejects.toThrow('does not verify');
 
-  expect(await downloadAndVerify(pack)).toMatchObject({ verdict: 'verified', timestamps: [] });
+  expect(await verifyLink(pack.verifyUrl)).toMatchObject({ verdict: 'verified', timestamps: [] });
+});
+
+test('refuses a token whose root is not in the trust document', async () => {
+  const pack = await createSealedPack(await createUser(server));
+  const transaction = await server.database.startTransaction().execute();
+  onTestFinished(() => transaction.rollback().execute());
+  await transaction.deleteFrom('trust_entries').where('kind', '=', 'timestamp_root').execute();
+
+  await expect(runTimestampJob(pack, transaction)).rejects.toThrow('does not verify');
 });
 
 test.each([

@@ -11,8 +11,8 @@ import { enqueueJob, type Job } from '../../jobs/job';
 import type { TimestampAuthority } from '../../ports/timestamp-authority';
 import { loadTrustDocument, type TrustDependencies } from '../trust/trust-document';
 
-/** Retries for about a month, behind other jobs so that the backlog of an outage cannot delay them. */
-const ENQUEUE_OPTIONS = { maxAttempts: 130, priority: 10 };
+/** Retries for about a month, behind mail so that the backlog of an outage cannot starve it. */
+const ENQUEUE_OPTIONS = { maxAttempts: 130, priority: 5 };
 
 /** Rejects unless the token verifies, since a pack with an invalid token gets a lower verdict. */
 async function requestVerifiedToken(
