@@ -7,9 +7,12 @@ export function createFakeMailer() {
     async sendMail(mail: Mail) {
       sentMails.push(mail);
     },
-    /** The code in the newest mail to `email`. */
+    /** The newest code that was mailed to `email`. */
     findLastCode(email: string) {
-      return sentMails.findLast((mail) => mail.to === email)?.text.match(/^\d{6}$/m)?.[0];
+      return sentMails
+        .filter((mail) => mail.to === email)
+        .flatMap((mail) => mail.text.match(/^\d{6}$/m) ?? [])
+        .at(-1);
     },
   };
 }
