@@ -1,10 +1,13 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Camera, type CameraOutput, type CameraRef } from 'react-native-vision-camera';
 import type { CameraViewProps } from '../ports/camera';
 
-interface VisionCameraSessionProps extends Pick<CameraViewProps, 'isTorchOn' | 'onReady' | 'onError'> {
+interface VisionCameraSessionProps extends Pick<
+  CameraViewProps,
+  'isTorchOn' | 'onReady' | 'onStopped' | 'onError'
+> {
   /** Must not change: a reconfigured session does not always report that it has started. */
   output: CameraOutput;
 }
@@ -14,6 +17,7 @@ export function VisionCameraSession({
   output,
   isTorchOn,
   onReady,
+  onStopped,
   onError,
 }: VisionCameraSessionProps): ReactElement {
   const cameraRef = useRef<CameraRef>(null);
@@ -25,6 +29,15 @@ export function VisionCameraSession({
     // Rejects if the phone has no torch, or if a later call supersedes this one.
     if (isRunning) cameraRef.current?.controller?.setTorchMode(isTorchOn ? 'on' : 'off').catch(() => {});
   }, [isRunning, isTorchOn]);
+
+  // The library removes its listeners on unmount, before the camera stops.
+  const reportStopped = useEffectEvent(onStopped);
+  useEffect(() => () => reportStopped(), []);
+
+  function handleStopped(): void {
+    setIsRunning(false);
+    onStopped();
+  }
 
   function handleStarted(): void {
     setIsRunning(true);
@@ -44,7 +57,7 @@ export function VisionCameraSession({
       enableNativeZoomGesture
       enableNativeTapToFocusGesture
       onStarted={handleStarted}
-      onStopped={() => setIsRunning(false)}
+      onStopped={handleStopped}
       onError={onError}
     />
   );

@@ -11,8 +11,9 @@ export interface CameraViewProps {
   /** Needs the microphone permission. */
   isAudioEnabled: boolean;
   isTorchOn: boolean;
-  /** Called whenever the camera has started or has been configured for another `mode`. */
   onReady(features: { hasTorch: boolean }): void;
+  /** Called on an interruption, and when `isActive`, `mode` or `isAudioEnabled` restarts the camera. */
+  onStopped(): void;
   onError(error: Error): void;
   style?: StyleProp<ViewStyle>;
 }
