@@ -2,7 +2,6 @@ import { describeCaptureTime, describeLocation } from '@photo-proof/protocol/pre
 import type { JSX } from 'preact';
 import type { CaptureCheck, CaptureCheckStatus } from '../checking/pack-check';
 import { getMediaUrl } from '../sources/link-urls';
-import { formatMegabytes } from '../ui/format-numbers';
 import { Status } from '../ui/status';
 
 interface CaptureFactsProps {
@@ -24,13 +23,13 @@ export function CaptureFacts({ capture, status }: CaptureFactsProps): JSX.Elemen
           {record.caption}
         </p>
       )}
-      <p class="muted">{time.text}</p>
+      <FactLine text={time.text} />
       {time.note && <p class="time-note">{time.note}</p>}
-      <p class="muted">{describeLocation(record)}</p>
+      <FactLine text={describeLocation(record)} />
       <p class="capture-actions screen-only">
         {link && (
           <a href={`${getMediaUrl(link, record)}?download=1`} download>
-            Download original<span class="visually-hidden"> of {label}</span>, {formatMegabytes(record.bytes)}
+            Download original<span class="visually-hidden"> of {label}</span>
           </a>
         )}
         {status === 'not_supplied' && file && (
@@ -40,5 +39,16 @@ export function CaptureFacts({ capture, status }: CaptureFactsProps): JSX.Elemen
         )}
       </p>
     </div>
+  );
+}
+
+/** Wraps before the closing parenthetical, such as "(within 8 m)", rather than inside it. */
+function FactLine({ text }: { text: string }): JSX.Element {
+  const [fact, parenthetical] = text.split(/(?=\([^(]*\)$)/);
+  return (
+    <p class="muted">
+      {fact}
+      <span class="phrase">{parenthetical}</span>
+    </p>
   );
 }

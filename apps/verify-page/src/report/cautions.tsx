@@ -1,3 +1,4 @@
+import type { WarningCode } from '@photo-proof/protocol';
 import {
   formatList,
   LAYER_TEXT,
@@ -8,7 +9,7 @@ import { Info, TriangleAlert } from 'lucide-preact';
 import type { JSX } from 'preact';
 
 interface Caution {
-  code: string;
+  code?: WarningCode;
   title: string;
   detail: string;
   lowersVerdict: boolean;
@@ -31,7 +32,7 @@ export function Cautions({ verifiedPacks }: { verifiedPacks: VerifiedPack[] }): 
   return (
     <ul class="cautions" aria-label="Warnings">
       {cautions.map(([key, { code, title, detail, lowersVerdict }]) => (
-        <li key={key} class={lowersVerdict ? 'caution' : 'neutral'} data-code={code}>
+        <li key={key} class={lowersVerdict ? 'caution' : 'neutral'} data-warning={code}>
           {lowersVerdict ? <TriangleAlert size={20} /> : <Info size={20} />}
           <p>
             <strong>
@@ -46,8 +47,8 @@ export function Cautions({ verifiedPacks }: { verifiedPacks: VerifiedPack[] }): 
   );
 }
 
-function getCautionKey({ code, detail }: Caution): string {
-  return `${code} ${detail}`;
+function getCautionKey({ title, detail }: Caution): string {
+  return `${title} ${detail}`;
 }
 
 function listCautions({ report }: VerifiedPack): Caution[] {
@@ -55,7 +56,6 @@ function listCautions({ report }: VerifiedPack): Caution[] {
     report.verdict === 'failed' ? [] : report.layers.filter(({ status }) => status === 'fail');
   return [
     ...failedLayers.map(({ layer, detail, checks }) => ({
-      code: layer,
       title: `${LAYER_TEXT[layer].title} failed`,
       detail: checks.find(({ status }) => status === 'fail')?.detail ?? detail,
       lowersVerdict: true,

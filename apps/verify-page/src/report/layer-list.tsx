@@ -20,12 +20,9 @@ function LayerRow({ layer, check }: { layer: LayerName; check: PackCheck }): JSX
   const status = result?.status ?? check.pendingStatus.value;
   return (
     <li data-layer={layer} data-status={status}>
-      <p class="status-line">
-        <strong>{LAYER_TEXT[layer].title}</strong>
-        <Status name={status} />
-      </p>
-      {result && <p class="layer-detail">{result.detail}</p>}
-      {status !== 'pass' && <p class="muted">{LAYER_TEXT[layer].proves}</p>}
+      <strong>{LAYER_TEXT[layer].title}</strong>
+      <Status name={status} />
+      <p>{result?.detail ?? LAYER_TEXT[layer].proves}</p>
     </li>
   );
 }

@@ -22,27 +22,25 @@ export function PackReport({ check }: { check: PackCheck }): JSX.Element {
           </a>
         }
       />
-      <div class="columns">
-        <Section title="Five layers of proof" id={layersId}>
-          <LayerList check={check} />
-        </Section>
-        <Section title="About this pack">
-          <div>
-            <PackMap check={check} />
-            <PackFacts check={check} />
+      <Section title="Five layers of proof" id={layersId}>
+        <LayerList check={check} />
+        {report && (
+          <div class="rows disclosures">
+            <Disclosure title="What this does and does not prove">
+              <TrustBasis report={report} />
+            </Disclosure>
+            <Disclosure title={`Every check (${report.layers.flatMap(({ checks }) => checks).length})`}>
+              <CheckList report={report} />
+            </Disclosure>
           </div>
-        </Section>
-      </div>
-      {report && (
-        <div class="rows disclosures">
-          <Disclosure title="What this proves, and what it does not">
-            <TrustBasis report={report} />
-          </Disclosure>
-          <Disclosure title={`Every check (${report.layers.flatMap(({ checks }) => checks).length})`}>
-            <CheckList report={report} />
-          </Disclosure>
+        )}
+      </Section>
+      <Section title="About this pack">
+        <div class="about">
+          <PackMap check={check} />
+          <PackFacts check={check} />
         </div>
-      )}
+      </Section>
     </>
   );
 }

@@ -102,6 +102,10 @@
   margin-bottom: 4px;
 }
 
+.phrase {
+  display: inline-block;
+}
+
 .time-note {
   color: var(--caution);
   font-size: 0.875rem;

@@ -7,7 +7,7 @@
 
 .contents a {
   display: grid;
-  flex: 1 0 9rem;
+  flex: 1 0 9.75rem;
   align-content: start;
   gap: 2px;
   min-width: 0;
@@ -79,6 +79,12 @@
 
 .pairs .card {
   border: 0;
+}
+
+@media screen and (max-width: 719px) {
+  .pairs .frame {
+    aspect-ratio: 1;
+  }
 }
 
 @media (min-width: 720px), print {

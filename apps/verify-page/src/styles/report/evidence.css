@@ -1,19 +1,30 @@
-.stack:has(> .layers) {
-  grid-template-rows: auto 1fr;
-}
-
-.layers {
-  display: grid;
-}
-
 .layers li {
   display: grid;
-  align-content: center;
-  gap: 4px;
-  padding: 16px;
+  grid-template: 'title status' 'detail detail' / minmax(0, 1fr) auto;
+  align-items: center;
+  gap: 4px 16px;
+  padding: 12px 16px;
 }
 
-.layer-detail::first-letter {
+.layers strong {
+  grid-area: title;
+}
+
+.layers .status {
+  grid-area: status;
+  justify-self: start;
+  padding: 2px 10px 2px 8px;
+  border: 1px solid var(--tone);
+  border-radius: 2px;
+  background: var(--tone-surface);
+}
+
+.layers p {
+  grid-area: detail;
+  color: var(--text-muted);
+}
+
+.layers p::first-letter {
   text-transform: uppercase;
 }
 
@@ -22,8 +33,8 @@
 }
 
 .map {
-  border: solid var(--rule);
-  border-width: 1px 1px 0;
+  margin-bottom: -1px;
+  border: 1px solid var(--rule);
   background: var(--surface);
 }
 
@@ -117,11 +128,25 @@
 
 @media screen and (prefers-color-scheme: dark) {
   .map img {
-    filter: brightness(0.85);
+    filter: invert(1) hue-rotate(180deg);
+    mix-blend-mode: screen;
   }
 }
 
-@media (min-width: 880px) {
+@media (min-width: 880px), print {
+  .layers li {
+    grid-template: 'title detail status' / 13rem minmax(0, 1fr) auto;
+  }
+
+  .about:has(.map) {
+    display: grid;
+    grid-template-columns: repeat(2, minmax(0, 1fr));
+  }
+
+  .map {
+    margin: 0 -1px 0 0;
+  }
+
   .checks li {
     grid-template-columns: 4.5rem minmax(0, 2fr) minmax(0, 3fr);
     column-gap: 16px;

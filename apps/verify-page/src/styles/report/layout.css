@@ -88,6 +88,6 @@
   }
 
   .columns:has(> :nth-child(2)) {
-    grid-template-columns: minmax(0, 4fr) minmax(0, 3fr);
+    grid-template-columns: repeat(2, minmax(0, 1fr));
   }
 }

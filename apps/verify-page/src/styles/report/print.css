@@ -32,7 +32,8 @@
   .verdict,
   .gallery li,
   .pairs li,
-  .columns,
+  .layers,
+  .about,
   .checks li {
     break-inside: avoid;
   }
@@ -42,8 +43,7 @@
     break-after: avoid;
   }
 
-  .gallery,
-  .columns {
+  .gallery {
     grid-template-columns: repeat(2, minmax(0, 1fr));
   }
 

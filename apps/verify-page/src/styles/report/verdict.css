@@ -64,6 +64,11 @@
   color: var(--tone);
 }
 
+.cautions .neutral {
+  color: var(--text-muted);
+  font-size: 0.875rem;
+}
+
 .cautions .caution strong {
   color: var(--tone);
 }
