@@ -1,9 +1,10 @@
+import { formatDate } from '@photo-proof/protocol/presentation';
 import type { Page } from '../../http/send-page';
-import { describePlan } from '../plans/describe-plan';
 import { DeletionForm, type DeletionFormState } from './deletion-form';
 import type { AccountSummary } from './load-account';
 
 export function createDeleteAccountPage({ user, plan }: AccountSummary, formState: DeletionFormState): Page {
+  const paidUntil = plan.periods.at(-1)?.end;
   return {
     title: 'Delete your account',
     subtitle: user.email,
@@ -13,7 +14,9 @@ export function createDeleteAccountPage({ user, plan }: AccountSummary, formStat
           <strong>This cannot be undone.</strong> Every pack, photo and video in this account is erased, every
           link you have shared stops working, and you are signed out everywhere.
         </p>
-        {plan.tier !== 'free' && <p>You also lose the time you have paid for: {describePlan(plan)}.</p>}
+        {paidUntil && (
+          <p>You also lose your plan, which is paid until {formatDate(paidUntil.toISOString())}.</p>
+        )}
         <p>
           <a href="/account#packs">Download your packs first</a>: a downloaded pack can be verified for ever.
           The <a href="/privacy">privacy page</a> says exactly what is erased.

@@ -12,7 +12,7 @@ export function Form({ action, csrfToken, hiddenValues, layout = 'stack', childr
   return (
     <form class={layout} method="post" action={action}>
       {Object.entries({ ...hiddenValues, _csrf: csrfToken }).map(([name, value]) => (
-        <input key={name} type="hidden" name={name} value={value} />
+        <input type="hidden" name={name} value={value} />
       ))}
       {children}
     </form>

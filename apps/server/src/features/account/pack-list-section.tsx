@@ -79,7 +79,7 @@ export function PackListSection({ packList, filter }: { packList: PackList; filt
       ) : (
         <ul class="rows" aria-label="Packs">
           {packList.packs.map((pack) => (
-            <PackRow key={pack.id} pack={pack} />
+            <PackRow pack={pack} />
           ))}
         </ul>
       )}

@@ -66,7 +66,7 @@ export function createPackPage({ pack, quotes, pendingCheckout, ...formState }: 
           <p>Keep this pack and its links online for longer, whatever your plan.</p>
           <ul class="rows">
             {quotes.map((quote) => (
-              <QuoteRow key={quote.years} {...quote} />
+              <QuoteRow {...quote} />
             ))}
           </ul>
         </Form>

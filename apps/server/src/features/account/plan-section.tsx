@@ -1,6 +1,7 @@
-import { formatPrice, paidTierSchema, PLANS, type PaidTier, type PlanOffer } from '@photo-proof/api';
+import { formatPrice, PLANS, type PlanOffer } from '@photo-proof/api';
 import { formatDate } from '@photo-proof/protocol/presentation';
 import type { VNode } from 'preact';
+import { describePurchase } from '../billing/describe-checkout';
 import { describePlan } from '../plans/describe-plan';
 import { Form } from './form-controls';
 import type { AccountSummary } from './load-account';
@@ -41,36 +42,35 @@ function PlanFacts({ plan, usedPackCount }: AccountSummary): VNode {
   );
 }
 
-interface OfferProps {
-  csrfToken: string;
-  offers: PlanOffer[];
-}
-
-function TierRow({ csrfToken, offers, tier }: OfferProps & { tier: PaidTier }): VNode {
-  const { name, packLimit, retentionLabel } = PLANS[tier];
+function OfferRow({ csrfToken, offer }: { csrfToken: string; offer: PlanOffer }): VNode {
+  const { price, ...plan } = offer;
+  const { packLimit, retentionLabel } = PLANS[plan.tier];
+  const name = describePurchase({ kind: 'plan', ...plan });
   return (
     <li class="row">
       <div class="grow">
         <strong>{name}</strong>
         <p class="muted">
-          {packLimit} packs per billing period, each kept for {retentionLabel}
+          {packLimit} packs, kept {retentionLabel}
         </p>
       </div>
-      <Form action="/account/plan" csrfToken={csrfToken} hiddenValues={{ tier }} layout="actions">
-        {offers
-          .filter((offer) => offer.tier === tier)
-          .map(({ billing_period, price }) => (
-            <button key={billing_period} class="button" name="billing_period" value={billing_period}>
-              <span class="visually-hidden">Order {name}: </span>
-              {formatPrice(price, 'en')}/{billing_period}
-            </button>
-          ))}
+      <Form action="/account/plan" csrfToken={csrfToken} hiddenValues={plan} layout="actions">
+        <button class="button">
+          <span class="visually-hidden">Order {name}: </span>
+          {formatPrice(price, 'en')}
+        </button>
       </Form>
     </li>
   );
 }
 
-export function PlanSection({ account, ...offerProps }: OfferProps & { account: AccountSummary }): VNode {
+interface PlanSectionProps {
+  csrfToken: string;
+  account: AccountSummary;
+  offers: PlanOffer[];
+}
+
+export function PlanSection({ csrfToken, account, offers }: PlanSectionProps): VNode {
   return (
     <>
       <section class="stack" aria-label="Your plan">
@@ -84,8 +84,8 @@ export function PlanSection({ account, ...offerProps }: OfferProps & { account: 
       <section class="stack">
         <h2>{account.plan.tier === 'free' ? 'Upgrade' : 'Renew or change your plan'}</h2>
         <ul class="rows">
-          {paidTierSchema.options.map((tier) => (
-            <TierRow key={tier} tier={tier} {...offerProps} />
+          {offers.map((offer) => (
+            <OfferRow csrfToken={csrfToken} offer={offer} />
           ))}
         </ul>
         <p class="muted">

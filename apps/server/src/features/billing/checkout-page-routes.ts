@@ -9,6 +9,7 @@ import { requireCheckout } from './checkout-row';
 import { getCheckoutStatus } from './checkout-status';
 import { getCheckoutPath } from './describe-checkout';
 import { describeCheckoutEffect } from './describe-checkout-effect';
+import { findPaymentDeadline } from './find-payment-deadline';
 
 const CHECKOUT_PATH = getCheckoutPath(':id');
 const schema = { params: z.object({ id: idSchema }) };
@@ -20,10 +21,9 @@ export function registerCheckoutPageRoutes(app: App, dependencies: Dependencies)
     const now = clock.now();
     const checkout = await requireCheckout(database, request.params);
     const effect = await describeCheckoutEffect(database, checkout, now);
-    return sendPage(
-      reply,
-      createCheckoutPage({ billing, checkout, effect, status: getCheckoutStatus(checkout, now) }),
-    );
+    const deadline = await findPaymentDeadline(database, checkout, now);
+    const status = getCheckoutStatus(checkout, now);
+    return sendPage(reply, createCheckoutPage({ billing, checkout, status, effect, deadline }));
   });
 
   // No CSRF token: the secret id in the path is the credential, and no cookie is involved.

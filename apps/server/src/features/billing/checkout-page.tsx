@@ -13,6 +13,7 @@ interface CheckoutPageState {
   checkout: CheckoutRow;
   status: CheckoutStatus;
   effect: string;
+  deadline: Date;
 }
 
 const LATE_PAYMENT_TEXT =
@@ -35,15 +36,15 @@ const STATUS_NOTICES: Record<CheckoutStatus, { tone: string; title: string; text
   overdue: { tone: 'neutral', title: 'Closed unpaid', text: LATE_PAYMENT_TEXT },
 };
 
-function PaymentSection({ billing, checkout }: CheckoutPageState): VNode {
+function PaymentSection({ billing, checkout, deadline }: CheckoutPageState): VNode {
   const instructionLines = billing.describePayment('pending').split('\n');
   return (
     <section class="stack">
       <h2>How to pay</h2>
       <p class="notice">{instructionLines.map((line) => [line, <br />])}</p>
       <p>
-        Pay by {formatDate(checkout.due_at.toISOString())} and quote the reference{' '}
-        <strong>{checkout.reference}</strong>.
+        Quote the reference <strong>{checkout.reference}</strong>. Your payment should reach us before{' '}
+        {formatDate(deadline.toISOString())}.
       </p>
       <p class="muted">
         While this order is open, a pack that it would extend is kept for up to {PAYMENT_GRACE_DAYS} days past

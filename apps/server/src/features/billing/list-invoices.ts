@@ -8,14 +8,12 @@ export function listInvoices(
   scope: 'open' | 'all',
   now: Date,
 ): Promise<(CheckoutRow & { email: string })[]> {
-  return selectCheckouts(database)
+  const query = selectCheckouts(database)
     .innerJoin('users', 'users.id', 'checkouts.user_id')
     .select('users.email')
-    .$if(scope === 'open', (query) =>
-      query.where((eb) =>
-        eb.or([isCheckoutPending(now), eb.and({ is_undeliverable: true, refunded_at: null })]),
-      ),
-    )
-    .orderBy('checkouts.created_at')
+    .orderBy('checkouts.created_at');
+  if (scope === 'all') return query.execute();
+  return query
+    .where((eb) => eb.or([isCheckoutPending(now), eb.and({ is_undeliverable: true, refunded_at: null })]))
     .execute();
 }

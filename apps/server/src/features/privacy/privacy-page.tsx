@@ -12,7 +12,7 @@ const STORED_DATA = (
       </li>
       <li>
         <strong>Your phones:</strong> each phone's public key and the certificates that vouch for it, which
-        name its Android version and security state. Private keys and fingerprints never leave the phone.
+        name its Android version and security state. Private keys and biometric data never leave the phone.
       </li>
       <li>
         <strong>Your packs:</strong> the original photos and videos with their sound, smaller previews, the
@@ -75,15 +75,15 @@ const DELETED_DATA = (
       while we wait for a payment. An upload that is never sealed is removed after 7 days.
     </p>
     <p>
-      <strong>Erased:</strong> the photos, videos, previews, positions, capture times, signatures, links and
-      everything you typed. This happens at once when you delete, and within a day of expiry. If the storage
-      is unavailable at that moment, nobody can open the files, and the server retries until they are gone.
+      <strong>Erased:</strong> the photos, videos, previews, positions, signatures, links and everything you
+      typed. This happens at once when you delete, and within a day of expiry. If the storage is unavailable
+      at that moment, nobody can open the files, and the server retries until they are gone.
     </p>
     <p>
       <strong>Kept until you delete your account:</strong> the pack's id, profile and collection; when it was
-      uploaded, sealed and due to expire; its orders; the type and size of each file; and SHA-256 hashes of
-      the files and the pack. They count the pack towards your plan and let a later photo refer to an earlier
-      one. A photo cannot be rebuilt from its hash.
+      started, uploaded, sealed and due to expire; its orders; the type and size of each file; and SHA-256
+      hashes of the files and the pack. They count the pack towards your plan and let a later photo refer to
+      an earlier one. A photo cannot be rebuilt from its hash.
     </p>
     <h2>When you delete your account</h2>
     <p>
