@@ -10,7 +10,7 @@ export function createDiskFile(filePath: string, bundlePath: string = filePath):
     path: bundlePath,
     bytes: size,
     read: (onChunk) => readChunks(filePath, onChunk),
-    findRange: () => ({ filePath, offset: 0, length: size }),
+    range: { filePath, offset: 0, length: size },
   };
 }
 

@@ -15,7 +15,7 @@ export interface InputFile extends BundleEntry {
   /** `chunk` is valid only during the call. */
   read(onChunk: (chunk: Uint8Array) => void): void | Promise<void>;
   /** Where the content lies on disk. Null if it is compressed. */
-  findRange(): FileRange | Promise<FileRange | null>;
+  range: FileRange | null;
 }
 
 /** Counts as it reads, because a pipe, as in `--keys <(curl ...)`, has no size. */

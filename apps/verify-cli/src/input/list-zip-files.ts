@@ -23,9 +23,9 @@ export async function listZipFiles(zipPath: string): Promise<InputFile[]> {
   const entries = await readZipEntries(new DiskReader(zipPath));
   return entries.map((entry) => ({
     ...entry,
-    findRange: async () => {
-      const offset = await entry.findStoredOffset();
-      return offset === null ? null : { filePath: zipPath, offset, length: entry.bytes };
-    },
+    range:
+      entry.storedOffset === null
+        ? null
+        : { filePath: zipPath, offset: entry.storedOffset, length: entry.bytes },
   }));
 }

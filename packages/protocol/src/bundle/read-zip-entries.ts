@@ -16,7 +16,7 @@ export interface ZipEntry extends BundleEntry {
   /** Streams the content. Rejects with `invalid_zip` unless it has exactly `bytes` bytes. */
   read(onChunk: (chunk: Uint8Array) => void): Promise<void>;
   /** Where the content starts in the zip, so that it can be read in place. Null if it is compressed. */
-  findStoredOffset(): Promise<number | null>;
+  storedOffset: number | null;
 }
 
 /** Lists the files of a zip. Pass them to `groupBundleEntries`, which checks their paths, before reading any. */
@@ -29,16 +29,11 @@ export function readZipEntries(source: ZipSource): Promise<ZipEntry[]> {
       filenameValidation: 'tolerant',
       useWebWorkers: false,
     });
-    const entries: ZipEntry[] = [];
-    let entryCount = 0;
-    let inflatedBytes = 0;
-    for await (const entry of reader.getEntriesGenerator()) {
-      inflatedBytes += entry.uncompressedSize;
-      assertWithinLimit('entry count', ++entryCount, MAX_BUNDLE_ENTRY_COUNT);
-      assertWithinLimit('inflated byte count', inflatedBytes, getMaxInflatedBytes(source.size));
-      if (!entry.directory && !entry.filename.endsWith('\\')) entries.push(toZipEntry(entry));
-    }
-    return entries;
+    const entries = await listFileEntries(reader, source.size);
+    // This option makes zip.js compare the local header with the central directory, and skip the content.
+    for (const entry of entries)
+      await entry.getData(new WritableStream(), { checkOverlappingEntryOnly: true });
+    return entries.map(toZipEntry);
   });
 }
 
@@ -52,6 +47,19 @@ export async function readZipEntryBytes(entry: Pick<ZipEntry, 'bytes' | 'read'>)
   return content;
 }
 
+async function listFileEntries(reader: ZipReader<unknown>, zipBytes: number): Promise<FileEntry[]> {
+  const entries: FileEntry[] = [];
+  let entryCount = 0;
+  let inflatedBytes = 0;
+  for await (const entry of reader.getEntriesGenerator()) {
+    inflatedBytes += entry.uncompressedSize;
+    assertWithinLimit('entry count', ++entryCount, MAX_BUNDLE_ENTRY_COUNT);
+    assertWithinLimit('inflated byte count', inflatedBytes, getMaxInflatedBytes(zipBytes));
+    if (!entry.directory && !entry.filename.endsWith('\\')) entries.push(entry);
+  }
+  return entries;
+}
+
 function toZipEntry(entry: FileEntry): ZipEntry {
   const isStored =
     entry.compressionMethod === 0 && !entry.encrypted && entry.compressedSize === entry.uncompressedSize;
@@ -62,13 +70,7 @@ function toZipEntry(entry: FileEntry): ZipEntry {
       translateZipErrors(async () => {
         await entry.getData(new WritableStream<Uint8Array>({ write: onChunk }));
       }),
-    findStoredOffset: () =>
-      translateZipErrors(async () => {
-        if (!isStored) return null;
-        // With this option zip.js validates the local header and skips the content.
-        await entry.getData(new WritableStream(), { checkOverlappingEntryOnly: true });
-        return entry.localDirectory?.dataOffset ?? null;
-      }),
+    storedOffset: isStored ? (entry.localDirectory?.dataOffset ?? null) : null,
   };
 }
 

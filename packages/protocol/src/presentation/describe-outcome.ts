@@ -27,7 +27,9 @@ export function describeOutcome(packs: VerifiedPack[]): string {
   if (packs.length === 0) return 'There is nothing to check.';
   const verdict = getWorstVerdict(packs.map(({ report }) => report.verdict));
   if (verdict === 'verified' || verdict === 'caution') {
-    return [...describeRedaction(packs), describeUnchanged(packs)].join(' ');
+    return [...describeRedaction(packs), describeUnchanged(packs), ...describeBiometricFailure(packs)].join(
+      ' ',
+    );
   }
   return [
     ...describeCaptures(packs, 'file_changed'),
@@ -79,6 +81,12 @@ function describeUnchangedCount(packs: VerifiedPack[]): string[] {
     .filter(({ status }) => status === 'unchanged').length;
   if (count === 0) return [];
   return [count === 1 ? 'One other capture is unchanged.' : `${count} other captures are unchanged.`];
+}
+
+function describeBiometricFailure(packs: VerifiedPack[]): string[] {
+  const layers = packs.flatMap(({ report }) => report.layers);
+  const hasFailure = layers.some(({ layer, status }) => layer === 'biometric' && status === 'fail');
+  return hasFailure ? ['A fingerprint or face confirmation is claimed but not proved.'] : [];
 }
 
 function describeRedaction(packs: VerifiedPack[]): string[] {

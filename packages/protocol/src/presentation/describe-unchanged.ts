@@ -32,7 +32,8 @@ function describeSubject(records: CaptureRecord[]): string {
     const count = records.filter((record) => record.kind === kind).length;
     return count > 0 ? [formatCount(count, kind)] : [];
   });
-  return `These ${formatList(counts)} are unchanged since they were`;
+  const isOneOfEach = counts.length === records.length;
+  return `${isOneOfEach ? 'This photo and video' : `These ${formatList(counts)}`} are unchanged since they were`;
 }
 
 function describePeriod(times: LocalTime[]): string {

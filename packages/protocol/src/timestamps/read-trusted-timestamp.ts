@@ -24,7 +24,7 @@ export async function readTrustedTimestamp({
     Certificate.fromBER(decodeBase64(certificate)),
   );
   // For an authority that does not embed its certificate, the trust document lists it beside the root.
-  signedData.certificates ??= listedCertificates;
+  if (!signedData.certificates?.length) signedData.certificates = listedCertificates;
   const { signatureVerified, signerCertificate } = await signedData.verify({
     signer: 0,
     data: dataBuffer,

@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 import type { FileDigest } from '@photo-proof/protocol';
-import { CHUNK_BYTES, type FileRange } from '../input/input-file';
+import { CHUNK_BYTES, type InputFile } from '../input/input-file';
 
 // Inline, so that the verifier stays one file and a thread starts without parsing the rest of it.
 const WORKER_SOURCE = `
@@ -25,21 +25,32 @@ const WORKER_SOURCE = `
   });
 `;
 
-export interface HashWorker {
-  /** One call at a time. */
-  hashRange(range: FileRange): Promise<FileDigest>;
-  stop(): void;
+/** Skips compressed files, which have no range on disk. */
+export async function hashInWorkers(
+  files: InputFile[],
+  workerCount: number,
+  onDigest: (file: InputFile, digest: FileDigest) => void,
+): Promise<void> {
+  // Largest first, so that the threads finish together.
+  const queue = files.filter(({ range }) => range).sort((left, right) => right.bytes - left.bytes);
+
+  async function drainQueue(worker: Worker): Promise<void> {
+    for (let file = queue.shift(); file; file = queue.shift()) {
+      worker.postMessage(file.range);
+      const [digest] = (await once(worker, 'message')) as [FileDigest];
+      onDigest(file, digest);
+    }
+  }
+
+  const workers = Array.from({ length: Math.min(workerCount, queue.length) }, startWorker);
+  try {
+    await Promise.all(workers.map(drainQueue));
+  } finally {
+    for (const worker of workers) void worker.terminate();
+  }
 }
 
-export function startHashWorker(): HashWorker {
-  // Without `execArgv` the thread would inherit, and load, the TypeScript loader of `npm run verify`.
-  const worker = new Worker(WORKER_SOURCE, { eval: true, execArgv: [] });
-  return {
-    async hashRange(range) {
-      worker.postMessage(range);
-      const [digest] = (await once(worker, 'message')) as [FileDigest];
-      return digest;
-    },
-    stop: () => void worker.terminate(),
-  };
+function startWorker(): Worker {
+  // By default a thread inherits `execArgv`, and with it any TypeScript loader.
+  return new Worker(WORKER_SOURCE, { eval: true, execArgv: [] });
 }
