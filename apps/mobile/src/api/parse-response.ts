@@ -19,7 +19,7 @@ export function parseResponse<Result>(response: RawResponse, schema: z.ZodType<R
     if (result.success) return result.data;
   } else {
     const refusal = errorResponseSchema.safeParse(json).data?.error;
-    if (refusal) throw new AppError(refusal.code, refusal.message);
+    if (refusal) throw new AppError(refusal.code, refusal.message, { httpStatus: status });
   }
   throw new AppError('network_error', `the response with status ${status} does not match its schema`);
 }

@@ -1,5 +1,5 @@
 import { type TokensResponse, tokensResponseSchema } from '@photo-proof/api';
-import { makeAutoObservable, observableRef, runInAction } from 'mobx';
+import { action, makeObservable, observableRef, runInAction } from 'mobx';
 import { AppError, hasErrorCode } from '../errors/app-error';
 import { reportError } from '../errors/report-error';
 import type { Ports } from '../ports/ports';
@@ -17,7 +17,7 @@ export class TokenStore {
   constructor(ports: Ports, publicApi: PublicApi) {
     this.#ports = ports;
     this.#publicApi = publicApi;
-    makeAutoObservable(this, { tokens: observableRef });
+    makeObservable(this, { tokens: observableRef, replace: action });
   }
 
   async load(userId: string): Promise<void> {

@@ -20,13 +20,11 @@ const TRANSIENT_CODES: ReadonlySet<string> = new Set<AppErrorCode>([
   'aborted',
   'integrity_token_expired',
   'integrity_unavailable',
-  'internal_error',
   'invalid_url_signature',
   'network_error',
   'pack_changed',
   'rate_limited',
   'request_timeout',
-  'service_unavailable',
   'session_expired',
   'too_many_unsealed_packs',
   'unauthorized',
@@ -39,17 +37,14 @@ export class AppError extends Error {
   /** An `AppErrorCode`, or a code of a newer server. */
   readonly code: string;
   /** The capture that the error is about. */
-  readonly captureIndex: number | null;
+  captureIndex: number | null = null;
+  /** Whether the same operation may succeed later without a change to its input. */
+  readonly isTransient: boolean;
 
-  constructor(code: string, message: string, options: { cause?: unknown; captureIndex?: number } = {}) {
+  constructor(code: string, message: string, options: { cause?: unknown; httpStatus?: number } = {}) {
     super(message, { cause: options.cause });
     this.code = code;
-    this.captureIndex = options.captureIndex ?? null;
-  }
-
-  /** Whether the same operation may succeed later without a change to its input. */
-  get isTransient(): boolean {
-    return TRANSIENT_CODES.has(this.code);
+    this.isTransient = TRANSIENT_CODES.has(code) || (options.httpStatus ?? 0) >= 500;
   }
 }
 

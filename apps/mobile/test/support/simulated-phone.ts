@@ -9,6 +9,19 @@ afterEach(() => {
   for (const phone of servicesByPhone.keys()) killApp(phone);
 });
 
+// A killed app never gets to clear its timers, which would keep Jest from exiting.
+const timers = [];
+for (const name of ['setTimeout', 'setInterval']) {
+  const setTimer = globalThis[name];
+  globalThis[name] = (...args) => {
+    const timer = setTimer(...args);
+    timers.push(timer);
+    return timer;
+  };
+}
+
+afterAll(() => timers.forEach((timer) => timer.close()));
+
 export function killApp(phone) {
   phone.killApp();
   servicesByPhone.get(phone)?.stop();

@@ -1,6 +1,6 @@
 import { PROFILE_LIMITS, type ProfileLimits } from '@photo-proof/api';
 import type { CaptureKind, LocationStatus, Profile } from '@photo-proof/protocol/signing';
-import { makeAutoObservable, runInAction } from 'mobx';
+import { actionBound, computed, makeObservable, observable, observableRef, runInAction } from 'mobx';
 import { subscribeToAbort } from '../../concurrency/abort-signals';
 import type { StoredCapture } from '../../database/captures';
 import { type Guide, saveGuides, saveSubmission } from '../../database/unsealed-packs';
@@ -31,7 +31,7 @@ interface Stores {
   unsealedPacks: UnsealedPackStore;
 }
 
-/** The capturing of one pack. No method rejects: a failure sets `error`. */
+/** The capturing of one pack. A failure sets `error`; only `setCaption` rejects, so that its form keeps the text. */
 export class CameraStore {
   readonly profile: Profile;
   readonly title: string | null;
@@ -53,7 +53,25 @@ export class CameraStore {
     this.#stores = stores;
     this.#pack = pack;
     this.#writer = new CaptureWriter(context.ports, stores, pack);
-    makeAutoObservable(this, { limits: false }, { autoBind: true });
+    makeObservable(this, {
+      error: observable,
+      isFinishing: observable,
+      recorder: observableRef,
+      items: computed,
+      guide: computed,
+      activate: actionBound,
+      deactivate: actionBound,
+      close: actionBound,
+      dismissError: actionBound,
+      capturePhoto: actionBound,
+      startRecording: actionBound,
+      stopRecording: actionBound,
+      discard: actionBound,
+      setCaption: actionBound,
+      skipGuide: actionBound,
+      finish: actionBound,
+      finishAndContinue: actionBound,
+    });
     subscribeToAbort(context.signal, () => this.deactivate());
   }
 
@@ -170,7 +188,7 @@ export class CameraStore {
   }
 
   async setCaption(index: number, text: string): Promise<void> {
-    if (this.#isEditable) await this.#catchError(this.#writer.setCaption(index, text));
+    if (this.#isEditable) await this.#writer.setCaption(index, text);
   }
 
   async skipGuide(): Promise<void> {

@@ -1,4 +1,4 @@
-import { makeAutoObservable, runInAction, when } from 'mobx';
+import { action, makeObservable, observable, runInAction, when } from 'mobx';
 import { DiskFullError, type FilePath } from '../../ports/files';
 import type { Ports } from '../../ports/ports';
 
@@ -17,7 +17,7 @@ export class VideoRecorder {
     this.#ports = ports;
     this.#maxDurationMs = maxDurationMs;
     this.remainingSeconds = maxDurationMs / 1000;
-    makeAutoObservable(this, {}, { autoBind: true });
+    makeObservable(this, { remainingSeconds: observable, isStopRequested: observable, stop: action });
   }
 
   /** May be called before the camera has started to record. */

@@ -1,5 +1,5 @@
 import { type CollectionDetail, type CollectionSummary, MAX_NAME_LENGTH } from '@photo-proof/api';
-import { makeAutoObservable, observableRef, runInAction } from 'mobx';
+import { actionBound, computed, makeObservable, observable, observableRef, runInAction } from 'mobx';
 import pLimit from 'p-limit';
 import { coalesceCalls } from '../../concurrency/coalesce-calls';
 import type { CollectionAssignment } from '../../database/collection-assignments';
@@ -18,6 +18,8 @@ export interface CollectionOption {
   /** Includes the packs that are still to be added. */
   packCount: number;
   hasLiveLink: boolean;
+  /** Of the live links that have one. */
+  linkLabels: string[];
   isOnServer: boolean;
 }
 
@@ -47,7 +49,19 @@ export class CollectionStore {
     this.#packCache = packCache;
     this.#outbox = new AssignmentOutbox(context);
     this.summaries = summaries;
-    makeAutoObservable(this, { summaries: observableRef, refresh: false }, { autoBind: true });
+    makeObservable(this, {
+      summaries: observableRef,
+      isStale: observable,
+      options: computed,
+      notices: computed,
+      assign: actionBound,
+      dismissNotice: actionBound,
+      removePack: actionBound,
+      loadDetail: actionBound,
+      create: actionBound,
+      rename: actionBound,
+      delete: actionBound,
+    });
   }
 
   /** The collections that exist only on this phone, then the server's. */
@@ -216,6 +230,7 @@ export class CollectionStore {
       name: summary?.name ?? fallbackName,
       packCount: (summary?.pack_count ?? 0) + this.#outbox.listPending(id).length,
       hasLiveLink: Boolean(summary?.links.length),
+      linkLabels: summary?.links.flatMap((link) => link.label ?? []) ?? [],
       isOnServer: summary !== undefined,
     };
   }

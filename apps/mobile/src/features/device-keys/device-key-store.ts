@@ -1,5 +1,5 @@
 import { decodeBase64, getKeyFingerprint } from '@photo-proof/protocol/signing';
-import { makeAutoObservable, observableRef, runInAction } from 'mobx';
+import { computed, makeObservable, observableRef, runInAction } from 'mobx';
 import { throwIfAborted } from '../../concurrency/abort-signals';
 import { type RegisteredKey, saveDeviceKey } from '../../database/users';
 import { AppError } from '../../errors/app-error';
@@ -21,7 +21,7 @@ export class DeviceKeyStore {
     this.#context = context;
     this.#alias = getKeyAlias('device', context.userId);
     this.registeredKey = registeredKey;
-    makeAutoObservable(this, { registeredKey: observableRef });
+    makeObservable(this, { registeredKey: observableRef, fingerprint: computed });
   }
 
   get fingerprint(): string | null {

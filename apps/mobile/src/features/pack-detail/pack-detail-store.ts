@@ -1,6 +1,6 @@
 import type { PackDetail } from '@photo-proof/api';
 import type { CaptureRecord } from '@photo-proof/protocol/signing';
-import { makeAutoObservable, runInAction } from 'mobx';
+import { actionBound, computed, makeObservable, observable, runInAction } from 'mobx';
 import { coalesceCalls } from '../../concurrency/coalesce-calls';
 import { ignoreErrorCode } from '../../errors/app-error';
 import { reportError } from '../../errors/report-error';
@@ -37,7 +37,12 @@ export class PackDetailStore {
     this.#context = context;
     this.#stores = stores;
     this.#packId = packId;
-    makeAutoObservable(this, { refresh: false }, { autoBind: true });
+    makeObservable(this, {
+      lastResult: observable,
+      detail: computed,
+      captures: computed,
+      delete: actionBound,
+    });
   }
 
   get detail(): PackDetail | null {

@@ -1,3 +1,4 @@
+import type { PackDetail } from '@photo-proof/api';
 import { hashCanonicalJson, type Manifest } from '@photo-proof/protocol/signing';
 import { throwIfAborted } from '../../concurrency/abort-signals';
 import { withTimeout } from '../../concurrency/with-timeout';
@@ -43,6 +44,21 @@ export async function sealPack(
   throwIfAborted(signal);
   onProgress({ step: 'sealing' });
   await api.sealPack(pack.id, integrityToken);
+}
+
+/** The local originals are erased next. A delayed request may have sealed the pack as it was before Reopen. */
+export function assertSealCoversPack(detail: PackDetail | null, pack: UnsealedPack): asserts detail {
+  if (!detail) throw new AppError('pack_not_found', `pack ${pack.id} is not on the server after its seal`);
+  const sealedHashes = new Set(detail.captures.map(({ record }) => record.sha256));
+  const missingCapture = pack.captures.find(
+    ({ signedFile }) => !signedFile || !sealedHashes.has(signedFile.sha256),
+  );
+  if (missingCapture) {
+    throw new AppError(
+      'pack_already_sealed',
+      `the seal of pack ${pack.id} lacks capture ${missingCapture.index}`,
+    );
+  }
 }
 
 export function getStatusAfterFailure(status: SealingStatus, error: unknown): Partial<SealingStatus> {

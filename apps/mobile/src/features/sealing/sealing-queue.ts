@@ -1,4 +1,4 @@
-import { makeAutoObservable, observable, reaction, runInAction, when } from 'mobx';
+import { actionBound, computed, makeObservable, observable, reaction, runInAction, when } from 'mobx';
 import { subscribeToAbort } from '../../concurrency/abort-signals';
 import { coalesceCalls } from '../../concurrency/coalesce-calls';
 import { AppError, ignoreErrorCode } from '../../errors/app-error';
@@ -8,7 +8,7 @@ import type { AccountStore } from '../session/account-store';
 import type { UserContext } from '../session/user-context';
 import type { PackCache } from '../vault/pack-cache';
 import { scheduleBackgroundSealing } from './schedule-background-sealing';
-import { getStatusAfterFailure, type SealingProgress, sealPack } from './seal-pack';
+import { assertSealCoversPack, getStatusAfterFailure, type SealingProgress, sealPack } from './seal-pack';
 import type { UnsealedPack } from './unsealed-pack';
 import type { UnsealedPackStore } from './unsealed-pack-store';
 
@@ -38,7 +38,7 @@ export class SealingQueue {
     const { ports, signal } = context;
     this.#context = context;
     this.#stores = stores;
-    makeAutoObservable(this, {}, { autoBind: true });
+    makeObservable(this, { taskCount: computed, retry: actionBound });
 
     reaction(
       () => this.taskCount,
@@ -166,7 +166,7 @@ export class SealingQueue {
   async #moveToVault(pack: UnsealedPack): Promise<void> {
     const { account, packCache, unsealedPacks } = this.#stores;
     const [detail] = await Promise.all([packCache.fetchDetail(pack.id), account.refresh()]);
-    if (!detail) throw new AppError('pack_not_found', `pack ${pack.id} is not on the server after its seal`);
+    assertSealCoversPack(detail, pack);
     await unsealedPacks.erase(pack);
     runInAction(() => {
       this.#changeProgress(pack, { step: 'sealed' });

@@ -1,5 +1,5 @@
 import { type Profile, TEXT_LIMITS } from '@photo-proof/protocol/signing';
-import { makeAutoObservable, observable, runInAction } from 'mobx';
+import { action, actionBound, computed, makeObservable, observable, runInAction } from 'mobx';
 import { listCaptures } from '../../database/captures';
 import {
   deleteUnsealedPack,
@@ -43,7 +43,14 @@ export class UnsealedPackStore {
   constructor(context: UserContext, stores: Stores) {
     this.#context = context;
     this.#stores = stores;
-    makeAutoObservable(this, {}, { autoBind: true });
+    makeObservable(this, {
+      packs: computed,
+      start: actionBound,
+      reopen: actionBound,
+      delete: actionBound,
+      saveCopy: actionBound,
+      removeFromList: action,
+    });
   }
 
   /** Newest first. */

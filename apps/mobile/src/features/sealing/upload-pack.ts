@@ -69,7 +69,8 @@ async function uploadMissingFiles(
     } catch (error) {
       if (!(error instanceof AppError)) throw error;
       setSentBytes(0);
-      errors.push(new AppError(error.code, error.message, { cause: error, captureIndex: record.index }));
+      error.captureIndex = record.index;
+      errors.push(error);
     }
   }
 

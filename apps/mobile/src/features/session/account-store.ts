@@ -1,6 +1,6 @@
 import type { Account } from '@photo-proof/api';
 import { TEXT_LIMITS } from '@photo-proof/protocol/signing';
-import { makeAutoObservable, observableRef, runInAction } from 'mobx';
+import { actionBound, makeObservable, observable, observableRef, runInAction } from 'mobx';
 import { coalesceCalls } from '../../concurrency/coalesce-calls';
 import { saveAccount, saveCapturerName, type UserData } from '../../database/users';
 import { reportError } from '../../errors/report-error';
@@ -19,7 +19,12 @@ export class AccountStore {
     this.#context = context;
     this.capturerName = capturerName;
     this.#setDetails(account);
-    makeAutoObservable(this, { details: observableRef, refresh: false }, { autoBind: true });
+    makeObservable(this, {
+      details: observableRef,
+      isLimitReached: observable,
+      capturerName: observable,
+      setCapturerName: actionBound,
+    });
   }
 
   async setCapturerName(name: string): Promise<void> {

@@ -5,7 +5,7 @@ import type {
   SignUpRequest,
   TokensResponse,
 } from '@photo-proof/api';
-import { makeAutoObservable, observableRef, runInAction } from 'mobx';
+import { actionBound, computed, makeObservable, observable, observableRef, runInAction } from 'mobx';
 import { authorizeRequests } from '../../api/authorize-requests';
 import type { SendRequest } from '../../api/http-client';
 import { createPublicApi, type PublicApi } from '../../api/public-api';
@@ -13,6 +13,7 @@ import { TokenStore } from '../../api/token-store';
 import { createUserApi } from '../../api/user-api';
 import { migrateDatabase } from '../../database/migrations';
 import { listUsers, saveSignedInUser, saveUserStatus, type User } from '../../database/users';
+import { ignoreErrorCode } from '../../errors/app-error';
 import { reportError } from '../../errors/report-error';
 import type { Ports } from '../../ports/ports';
 import { ServerClock } from '../clock/server-clock';
@@ -37,7 +38,20 @@ export class SessionStore {
     this.#publicApi = createPublicApi(send);
     this.#tokenStore = new TokenStore(ports, this.#publicApi);
     this.#serverClock = new ServerClock(ports, this.#publicApi);
-    makeAutoObservable(this, { current: observableRef }, { autoBind: true });
+    makeObservable(this, {
+      status: observable,
+      current: observableRef,
+      isExpired: computed,
+      start: actionBound,
+      signUp: actionBound,
+      verifyEmail: actionBound,
+      signIn: actionBound,
+      signInWithGoogle: actionBound,
+      requestPasswordReset: actionBound,
+      confirmPasswordReset: actionBound,
+      signOut: actionBound,
+      deleteAccount: actionBound,
+    });
   }
 
   /** The user can still capture, but must sign in again before anything reaches the server. */
@@ -102,7 +116,11 @@ export class SessionStore {
   }
 
   async deleteAccount(): Promise<void> {
-    await this.current?.api.deleteAccount();
+    if (!this.current) return;
+    const { api } = this.current;
+    await api.getAccount();
+    // The session was valid just now, so a refusal answers the retry of a deletion whose response was lost.
+    await ignoreErrorCode('session_expired', api.deleteAccount());
     await this.#endSession('deleted');
     await wipeDeletedUsers(this.#ports);
   }

@@ -1,5 +1,14 @@
 import type { PackSummary } from '@photo-proof/api';
-import { makeAutoObservable, observableRef, observableStruct, reaction, runInAction } from 'mobx';
+import {
+  actionBound,
+  computed,
+  makeObservable,
+  observable,
+  observableRef,
+  observableStruct,
+  reaction,
+  runInAction,
+} from 'mobx';
 import pLimit from 'p-limit';
 import { coalesceCalls } from '../../concurrency/coalesce-calls';
 import { reportError } from '../../errors/report-error';
@@ -55,11 +64,18 @@ export class VaultStore {
   constructor(context: UserContext, stores: Stores) {
     this.#context = context;
     this.#stores = stores;
-    makeAutoObservable(
-      this,
-      { filter: observableStruct, listing: observableRef, refresh: false },
-      { autoBind: true },
-    );
+    makeObservable(this, {
+      filter: observableStruct,
+      listing: observableRef,
+      isRefreshing: observable,
+      isLoadingMore: observable,
+      isStale: observable,
+      rows: computed,
+      unsealedRows: computed,
+      setFilter: actionBound,
+      clearFilter: actionBound,
+      loadMore: actionBound,
+    });
     reaction(
       () => this.filter,
       () => void this.refresh(),
@@ -80,7 +96,8 @@ export class VaultStore {
     const { collections, packCache, unsealedPacks } = this.#stores;
     return unsealedPacks.packs.filter(
       (pack) =>
-        !packCache.findSummary(pack.id) &&
+        // A pack whose seal has yet to be confirmed may already be among `rows`.
+        !(pack.state === 'pending' && packCache.findSummary(pack.id)) &&
         matchesUnsealedPack(pack, collections.findForPack(pack.id)?.name, this.filter),
     );
   }
