@@ -41,7 +41,7 @@ function createFileEntry({ path, file }: LocalFile): ReadableEntry {
 
 /** A stored entry is a slice of the zip, which a worker reads without a copy on the main thread. */
 async function openZipEntry(zip: Blob, entry: ZipEntry): Promise<Blob | Bytes> {
-  const offset = await entry.findStoredOffset();
+  const offset = entry.storedOffset;
   return offset === null ? readZipEntryBytes(entry) : zip.slice(offset, offset + entry.bytes);
 }
 

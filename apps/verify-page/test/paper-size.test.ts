@@ -1,0 +1,12 @@
+import { expect, test } from 'vitest';
+import { getPaperSize } from '../src/report/paper-size';
+
+test.each([
+  ['en-US', 'letter'],
+  ['en-US@posix', 'letter'],
+  ['fr-CA', 'letter'],
+  ['en-GB', 'a4'],
+  ['de', 'a4'],
+])('%s prints on %s', (languageTag, expected) => {
+  expect(getPaperSize(languageTag)).toBe(expected);
+});
