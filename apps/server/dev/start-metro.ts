@@ -32,6 +32,7 @@ export async function startMetro(target: MetroTarget, apiUrl: string): Promise<M
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       BROWSER: 'none',
+      ANDROID_DISTRIBUTION: 'direct',
       EXPO_PUBLIC_API_URL: apiUrl,
     },
   });

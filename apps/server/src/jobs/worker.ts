@@ -26,6 +26,8 @@ export function createRunnerOptions(dependencies: Dependencies): RunnerOptions {
     concurrency: JOB_CONCURRENCY,
     maxPoolSize: JOB_CONCURRENCY,
     noHandleSignals: true,
+    // Only batched results are awaited at shutdown; an unbatched one can leave a finished job locked for hours.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     taskList: Object.fromEntries(
       JOBS.map((job) => [job.name, (payload: unknown) => job.run(dependencies, payload)]),
     ),
