@@ -1,6 +1,6 @@
 import { existsSync } from 'node:fs';
-import { userInfo } from 'node:os';
 import pg from 'pg';
+import { addDefaultUser } from '../src/database/add-default-user';
 import { toConnectionError } from '../src/database/database';
 import type { Environment } from '../src/settings/parse-settings';
 
@@ -12,14 +12,11 @@ const UNKNOWN_DATABASE = '3D000';
  * default installation asks for no password.
  */
 export function getDevelopmentDatabaseUrl(environment: Environment): string {
-  if (environment.DATABASE_URL) return environment.DATABASE_URL;
+  if (environment.DATABASE_URL) return addDefaultUser(environment.DATABASE_URL);
   const socketName = `.s.PGSQL.${environment.PGPORT ?? 5432}`;
   const socketDirectory = SOCKET_DIRECTORIES.find((directory) => existsSync(`${directory}/${socketName}`));
-  const query = new URLSearchParams({
-    host: environment.PGHOST ?? socketDirectory ?? 'localhost',
-    user: environment.PGUSER ?? userInfo().username,
-  });
-  return `postgres:///photo_proof_dev?${query}`;
+  const host = environment.PGHOST ?? socketDirectory ?? 'localhost';
+  return addDefaultUser(`postgres:///photo_proof_dev?${new URLSearchParams({ host })}`);
 }
 
 export function replaceDatabaseName(databaseUrl: string, name: string): string {

@@ -48,7 +48,11 @@ async function startDevelopment(metroTarget: MetroTarget | undefined): Promise<v
     await mailCatcher.close();
   });
 
-  const [verifyUrl] = await Promise.all([seedDemo(server.dependencies), metro?.waitUntilListening()]);
+  const [verifyUrl] = await Promise.all([
+    seedDemo(server.dependencies),
+    metro?.waitUntilListening(),
+    mailCatcher.waitUntilListening(),
+  ]);
   const appHost = metroTarget === 'phone' ? new URL(settings.PUBLIC_URL).hostname : 'localhost';
   const lines = [
     metro && `App           http://${appHost}:${metro.port}`,

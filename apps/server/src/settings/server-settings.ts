@@ -1,11 +1,15 @@
 import { existsSync } from 'node:fs';
 import * as z from 'zod';
+import { addDefaultUser } from '../database/add-default-user';
 import { createListSetting } from './parse-settings';
 
 const portSchema = z.coerce.number().int().min(0).max(65_535);
 
 export const serverSettingsSchema = z.object({
-  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL'),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'expected a postgres:// URL')
+    .transform(addDefaultUser),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(16),
   HOST: z.string().default('127.0.0.1'),
   PORT: portSchema.default(3000),
