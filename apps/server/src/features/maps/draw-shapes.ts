@@ -5,6 +5,8 @@ import { loadMapData, type ShapeKind, type StoredShape } from './map-data';
 import { MAP_HEIGHT, MAP_WIDTH, type MapView } from './map-view';
 
 const MAX_DETAILED_METERS_PER_PIXEL = 2500;
+const DETAIL_MARGIN_METERS = 300_000;
+const MAX_DISTANT_POINT_COUNT = 4000;
 
 /** In drawing order. */
 const ATTRIBUTES_BY_KIND: Record<ShapeKind, string> = {
@@ -16,17 +18,29 @@ const ATTRIBUTES_BY_KIND: Record<ShapeKind, string> = {
   country_border: `stroke="${COLORS.ruleStrong}" stroke-width="2"`,
 };
 
-function decodePart(part: string): Position[] {
+/** Thins out the points beyond `detailBounds`: projecting a continent's whole coast would dominate the time. */
+function decodePart(part: string, detailBounds: Bounds): Position[] {
   const bytes = Buffer.from(part, 'base64');
-  return Array.from({ length: bytes.length / 8 }, (_, index) => [
-    bytes.readFloatLE(index * 8),
-    bytes.readFloatLE(index * 8 + 4),
-  ]);
+  const pointCount = bytes.length / 8;
+  const distantPointStep = Math.ceil(pointCount / MAX_DISTANT_POINT_COUNT);
+  const positions: Position[] = [];
+  for (let index = 0; index < pointCount; index++) {
+    const lon = bytes.readFloatLE(index * 8);
+    const lat = bytes.readFloatLE(index * 8 + 4);
+    const isKept =
+      index % distantPointStep === 0 ||
+      index === pointCount - 1 ||
+      areBoundsOverlapping({ west: lon, south: lat, east: lon, north: lat }, detailBounds);
+    if (isKept) positions.push([lon, lat]);
+  }
+  return positions;
 }
 
 function getShapePath(view: MapView, { kind, parts }: StoredShape): string {
-  const type = kind === 'land' || kind === 'lake' ? 'Polygon' : 'MultiLineString';
-  return view.getPath({ type, coordinates: parts.map(decodePart) });
+  const detailBounds = getCircleBounds(view.center, 2 * view.radiusMeters + DETAIL_MARGIN_METERS);
+  const coordinates = parts.map((part) => decodePart(part, detailBounds));
+  const isArea = kind === 'land' || kind === 'lake';
+  return view.getPath(isArea ? { type: 'Polygon', coordinates } : { type: 'MultiLineString', coordinates });
 }
 
 /** Sea, land, water and borders from the bundled data. `landCover` is SVG that shows only on land. */

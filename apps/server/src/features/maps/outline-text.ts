@@ -26,7 +26,7 @@ export function outlineText(
   { fontName, size, color, hasHalo = false, maxWidth = Infinity }: LabelStyle,
 ): OutlinedText {
   function measureRun(run: TextRun): number {
-    const { font } = loadFont(assetsDirectory, run.fontName);
+    const font = loadFont(assetsDirectory, run.fontName);
     return font.layout(run.text).advanceWidth / font.unitsPerEm;
   }
 
@@ -40,7 +40,7 @@ export function outlineText(
     let pathData = '';
     let penX = x;
     for (const run of runs) {
-      const { font } = loadFont(assetsDirectory, run.fontName);
+      const font = loadFont(assetsDirectory, run.fontName);
       const scale = fittedSize / font.unitsPerEm;
       const { glyphs, positions } = font.layout(run.text);
       for (const [index, { xAdvance, xOffset, yOffset }] of positions.entries()) {

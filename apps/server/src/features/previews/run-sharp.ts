@@ -11,5 +11,7 @@ export async function runSharp<Result>(
   const { default: createImage } = await import('sharp');
   // No input is processed twice, so the operation cache would only keep users' photos in memory.
   createImage.cache(false);
+  // An Ultra HDR photo is then read as the plain JPEG that it starts with, by one decoder with known limits.
+  createImage.block({ operation: ['VipsForeignLoadUhdr'] });
   return limitPipelines(() => task(createImage));
 }

@@ -7,9 +7,9 @@ import type { Exhibit } from './verify-share';
 
 const DECODE_CONCURRENCY = 3;
 const JPEG_QUALITY = 75;
-/** About 290 dots per inch at the printed size. */
-const MAX_EDGE_PIXELS = 1440;
-const TYPICAL_BYTES_PER_SQUARED_EDGE = 0.13;
+/** 250 dots per inch on the page. Much larger, and a 12-megapixel JPEG could not be decoded at half scale. */
+const MAX_EDGE_PIXELS = 1280;
+const TYPICAL_BYTES_PER_SQUARED_EDGE = 0.15;
 
 /** 25 pictures of this size leave room for the rest of a 10 MB report. */
 const MAX_PICTURE_BYTES = 360_000;

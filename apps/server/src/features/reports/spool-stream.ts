@@ -19,7 +19,7 @@ export interface SpooledFile {
 
 /**
  * Copies `source` to a temporary file while `produce` fills it, so that a slow download holds neither memory
- * nor a place in the queue. The file is unlinked at once, so not even a crash leaves a copy on disk.
+ * nor a slot in the queue. The file is unlinked at once, so not even a crash leaves a copy on disk.
  */
 export async function spoolStream(
   source: NodeJS.ReadableStream,

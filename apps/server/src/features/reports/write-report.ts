@@ -9,9 +9,9 @@ import type { Report } from './report';
 import { appendCollectionSummary, appendPackList } from './sections/collection-summary';
 import { appendExhibits } from './sections/exhibits';
 import { appendMapAndLink } from './sections/map-and-link';
-import { appendNote, appendPackSummary } from './sections/pack-summary';
+import { appendNote, appendPackVerdict, appendTitleBlock } from './sections/pack-summary';
 import { appendPairs } from './sections/pairs';
-import { appendIdentifiers, appendLayers, appendTrustBasis } from './sections/verification';
+import { appendIdentifiers, appendLayers, appendTrustBases } from './sections/verification';
 import { spoolStream, type SpooledFile } from './spool-stream';
 import type { CheckedShare } from './verify-share';
 
@@ -20,9 +20,9 @@ export interface ReportOptions {
   hasExhibitNumbers: boolean;
 }
 
-function startSection({ sheet }: Report, title: string, { hasHeader = true, bookmark = title } = {}): void {
-  startPage(sheet, title, { hasHeader });
-  sheet.document.outline.addItem(bookmark);
+function startSection({ sheet, share }: Report, section: string, { hasHeader = true } = {}): void {
+  startPage(sheet, { section, subject: getShareTitle(share) }, { hasHeader });
+  sheet.document.outline.addItem(section);
 }
 
 async function appendPairSection(report: Report): Promise<void> {
@@ -36,8 +36,9 @@ async function appendPackReport(report: Report, map: Buffer | null): Promise<voi
   const { sheet } = report;
   const checkedPack = report.share.packs[0]!;
   startSection(report, 'Summary', { hasHeader: false });
-  appendPackSummary(sheet, checkedPack, 'Verification report');
-  appendMapAndLink(report, map);
+  appendPackVerdict(sheet, checkedPack, 'Verification report');
+  await appendMapAndLink(report, map);
+  appendTitleBlock(sheet, checkedPack);
   appendNote(sheet, checkedPack);
 
   startSection(report, 'Photos and videos');
@@ -45,7 +46,7 @@ async function appendPackReport(report: Report, map: Buffer | null): Promise<voi
 
   startSection(report, 'Verification');
   appendLayers(sheet, checkedPack);
-  appendTrustBasis(sheet, checkedPack);
+  appendTrustBases(sheet, [checkedPack]);
   appendIdentifiers(sheet, checkedPack);
 }
 
@@ -53,29 +54,29 @@ async function appendCollectionReport(report: Report, map: Buffer | null): Promi
   const { sheet, share } = report;
   startSection(report, 'Summary', { hasHeader: false });
   appendCollectionSummary(report);
-  appendMapAndLink(report, map);
+  await appendMapAndLink(report, map);
   const drawPackPageNumbers = appendPackList(report);
   await appendPairSection(report);
 
   const packPageNumbers: number[] = [];
   for (const [index, checkedPack] of share.packs.entries()) {
     const packLabel = `Pack ${index + 1} of ${share.packs.length}`;
-    startSection(report, packLabel, {
-      hasHeader: false,
-      bookmark: `${index + 1}. ${getPackTitle(checkedPack.pack)}`,
-    });
+    const title = getPackTitle(checkedPack.pack);
+    startPage(sheet, { section: packLabel, subject: title }, { hasHeader: false });
+    sheet.document.outline.addItem(`${index + 1}. ${title}`);
     packPageNumbers.push(sheet.pageHeaders.length);
-    appendPackSummary(sheet, checkedPack, packLabel);
+    appendPackVerdict(sheet, checkedPack, packLabel);
+    appendTitleBlock(sheet, checkedPack);
     appendNote(sheet, checkedPack);
     appendLayers(sheet, checkedPack);
-
-    startPage(sheet, `${packLabel} · Photos and videos`);
-    await appendExhibits(report, checkedPack.exhibits);
-
-    sheet.sectionTitle = `${packLabel} · Verification`;
-    appendTrustBasis(sheet, checkedPack);
     appendIdentifiers(sheet, checkedPack);
+
+    startPage(sheet, { section: packLabel, subject: title });
+    await appendExhibits(report, checkedPack.exhibits);
   }
+
+  startSection(report, 'Verification');
+  appendTrustBases(sheet, share.packs);
   drawPackPageNumbers(packPageNumbers);
 }
 

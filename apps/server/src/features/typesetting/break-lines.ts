@@ -17,19 +17,20 @@ interface LineOptions {
 }
 
 function breakParagraph(paragraph: Paragraph, { maxWidth, measureRun }: LineOptions): TextLine[] {
-  function createLine(start: number, end: number): TextLine {
-    const trimmedEnd = start + paragraph.text.slice(start, end).trimEnd().length;
-    const runs = paragraph.getRuns(start, trimmedEnd).map((run) => ({ ...run, width: measureRun(run) }));
-    return {
-      runs,
-      width: runs.reduce((sum, run) => sum + run.width, 0),
-      isRightToLeft: paragraph.isRightToLeft,
-    };
+  const { text, isRightToLeft } = paragraph;
+  function createLine(start: number, substring: string): TextLine {
+    const runs = paragraph
+      .getRuns(start, start + substring.length)
+      .map((run) => ({ ...run, width: measureRun(run) }));
+    return { runs, width: runs.reduce((sum, run) => sum + run.width, 0), isRightToLeft };
   }
 
+  const wholeLine = createLine(0, text);
+  if (wholeLine.width <= maxWidth) return [wholeLine];
+
   // A word that is wider than the line, such as a hash or a Thai sentence, may break after any grapheme.
-  const segments = Array.from(new LineBreaker(paragraph.text)).flatMap(({ position, substring }) =>
-    createLine(position - substring.length, position).width > maxWidth
+  const segments = Array.from(new LineBreaker(text)).flatMap(({ position, substring }) =>
+    createLine(position - substring.length, substring.trimEnd()).width > maxWidth
       ? splitGraphemes(substring)
       : [substring],
   );
@@ -37,14 +38,17 @@ function breakParagraph(paragraph: Paragraph, { maxWidth, measureRun }: LineOpti
   const lines: TextLine[] = [];
   let start = 0;
   let end = 0;
+  let lineWidth = 0;
   for (const segment of segments) {
-    if (end > start && createLine(start, end + segment.length).width > maxWidth) {
-      lines.push(createLine(start, end));
+    if (end > start && lineWidth + createLine(end, segment.trimEnd()).width > maxWidth) {
+      lines.push(createLine(start, text.slice(start, end).trimEnd()));
       start = end;
+      lineWidth = 0;
     }
+    lineWidth += createLine(end, segment).width;
     end += segment.length;
   }
-  return [...lines, createLine(start, end)];
+  return [...lines, createLine(start, text.slice(start))];
 }
 
 /** Lays out text in any script. It keeps line breaks, and collapses blank lines and other white space. */

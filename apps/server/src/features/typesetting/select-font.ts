@@ -19,7 +19,7 @@ export function selectFont(
     ...FALLBACK_FONT_NAMES,
   ];
   return fontNames.find((fontName) => {
-    const { font } = loadFont(assetsDirectory, fontName);
+    const font = loadFont(assetsDirectory, fontName);
     return codePoints.every((codePoint) => font.hasGlyphForCodePoint(codePoint));
   });
 }

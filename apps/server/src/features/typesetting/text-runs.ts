@@ -46,7 +46,7 @@ function orderVisually(runs: TextRun[], level = 0): TextRun[] {
  */
 function correctDirection(assetsDirectory: string, run: TextRun): TextRun {
   const isRightToLeft = run.level % 2 === 1;
-  const { direction } = loadFont(assetsDirectory, run.fontName).font.layout(run.text);
+  const { direction } = loadFont(assetsDirectory, run.fontName).layout(run.text);
   if ((direction === 'rtl') === isRightToLeft) return run;
   const graphemes = splitGraphemes(run.text).reverse();
   const text = graphemes

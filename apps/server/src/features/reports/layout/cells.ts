@@ -1,7 +1,7 @@
 import { COLORS } from '../../typesetting/colors';
 import { stackBlocks, type Block } from './blocks';
 import type { Sheet } from './sheet';
-import { createText, joinLines, TEXT_STYLES, type TextStyle } from './text';
+import { createText, TEXT_STYLES, type TextStyle } from './text';
 
 export const RULE_WIDTH = 0.6;
 export const CELL_PADDING = 7;
@@ -60,7 +60,7 @@ export function createFact(
   return stackBlocks(
     [
       createLabel(sheet, label, width),
-      createText(sheet, joinLines(value), style, width),
+      createText(sheet, value, style, width),
       !!note && createText(sheet, note, TEXT_STYLES.muted, width),
     ],
     1.5,

@@ -1,11 +1,12 @@
 import { COLORS } from '../../typesetting/colors';
 import { placeBlocks, stackBlocks, type Block } from './blocks';
 import { RULE_WIDTH } from './cells';
-import { HEADER_HEIGHT, PAGE_MARGIN, type Sheet } from './sheet';
+import { HEADER_HEIGHT, PAGE_MARGIN, type PageHeader, type Sheet } from './sheet';
 import { createText, joinLines, TEXT_STYLES, type TextStyle } from './text';
 
 const MARK_PATH = 'M3 8V3h5M16 3h5v5M21 16v5h-5M8 21H3v-5M8 12.5l3 3 5.5-6.5';
 const BAND_PADDING = 14;
+const SUBJECT_LEFT = 110;
 const GRID_STEP = 12;
 const TITLE_SIZES = [22, 17, 12];
 const MAX_TITLE_LINE_COUNT = 2;
@@ -62,10 +63,14 @@ export function createTitleBand(sheet: Sheet, label: string, title: string): Blo
   };
 }
 
-function drawHeader(sheet: Sheet, title: string): void {
+function drawHeader(sheet: Sheet, { section, subject }: PageHeader): void {
+  const subjectStyle: TextStyle = { ...TEXT_STYLES.small, color: COLORS.onBandMuted, align: 'right' };
+  const subjectText = createText(sheet, joinLines(subject), subjectStyle, sheet.width - SUBJECT_LEFT - 27);
   sheet.document.rect(PAGE_MARGIN, PAGE_MARGIN, sheet.width, HEADER_HEIGHT).fill(COLORS.band);
   placeBlocks(
-    [createText(sheet, title, BAND_TEXT_STYLE, sheet.width), 7, 4.5],
+    [createText(sheet, section, BAND_TEXT_STYLE, sheet.width), 7, 4.5],
+    // A title that does not fit here is not cut short: the summary has all of it.
+    [stackBlocks([subjectText.lines.length === 1 && subjectText]), SUBJECT_LEFT, 5.5],
     [createMark(sheet, 13), sheet.width - 19, 4.5],
   ).draw(PAGE_MARGIN, PAGE_MARGIN);
 }

@@ -1,5 +1,4 @@
 import PDFDocument from 'pdfkit';
-import { getFontPath } from '../../typesetting/font-files';
 import type { Block, OptionalBlock } from './blocks';
 
 export type Paper = 'letter' | 'a4';
@@ -9,6 +8,12 @@ export const PAGE_MARGIN = 42;
 export const HEADER_HEIGHT = 22;
 export const FOOTER_HEIGHT = 20;
 export const BLOCK_GAP = 10;
+
+export interface PageHeader {
+  section: string;
+  /** The user's title, so that a loose page can be matched with its report. */
+  subject: string;
+}
 
 export interface Sheet {
   document: PDFKit.PDFDocument;
@@ -20,9 +25,9 @@ export interface Sheet {
   /** Where content must end. */
   bottom: number;
   /** The header of the next page that content flows onto. */
-  sectionTitle: string;
+  header: PageHeader;
   /** Each page's header. Null for a page that starts with a title band. */
-  pageHeaders: (string | null)[];
+  pageHeaders: (PageHeader | null)[];
 }
 
 export function createSheet(assetsDirectory: string, paper: Paper, title: string, createdAt: Date): Sheet {
@@ -33,7 +38,7 @@ export function createSheet(assetsDirectory: string, paper: Paper, title: string
     autoFirstPage: false,
     // Only the pages' drawing commands are held back, for "Page 3 of 12". Pictures are written at once.
     bufferPages: true,
-    font: getFontPath(assetsDirectory, 'regular'),
+    font: '',
     pdfVersion: '1.7',
     lang: 'en',
     displayTitle: true,
@@ -45,15 +50,15 @@ export function createSheet(assetsDirectory: string, paper: Paper, title: string
     width: pageWidth - 2 * PAGE_MARGIN,
     y: PAGE_MARGIN,
     bottom: pageHeight - PAGE_MARGIN - FOOTER_HEIGHT,
-    sectionTitle: '',
+    header: { section: '', subject: title },
     pageHeaders: [],
   };
 }
 
-export function startPage(sheet: Sheet, sectionTitle: string, { hasHeader = true } = {}): void {
+export function startPage(sheet: Sheet, header: PageHeader, { hasHeader = true } = {}): void {
   sheet.document.addPage();
-  sheet.sectionTitle = sectionTitle;
-  sheet.pageHeaders.push(hasHeader ? sectionTitle : null);
+  sheet.header = header;
+  sheet.pageHeaders.push(hasHeader ? header : null);
   sheet.y = PAGE_MARGIN + (hasHeader ? HEADER_HEIGHT + BLOCK_GAP : 0);
 }
 
@@ -65,7 +70,7 @@ export function getPageShareHeight(sheet: Sheet, count: number): number {
 /** Draws `block` below the last one, on a new page if it does not fit. */
 export function appendBlock(sheet: Sheet, block: OptionalBlock, gapAfter = BLOCK_GAP): void {
   if (!block) return;
-  if (sheet.y + block.height > sheet.bottom) startPage(sheet, sheet.sectionTitle);
+  if (sheet.y + block.height > sheet.bottom) startPage(sheet, sheet.header);
   block.draw(PAGE_MARGIN, sheet.y);
   sheet.y += block.height + gapAfter;
 }

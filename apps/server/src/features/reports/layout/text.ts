@@ -1,6 +1,7 @@
 import { breakLines, type TextLine } from '../../typesetting/break-lines';
 import { COLORS } from '../../typesetting/colors';
-import { getFontPath, type PrimaryFontName } from '../../typesetting/font-files';
+import type { PrimaryFontName } from '../../typesetting/font-files';
+import { loadFont } from '../../typesetting/load-font';
 import type { TextRun } from '../../typesetting/text-runs';
 import { stackBlocks, type Block } from './blocks';
 import type { Sheet } from './sheet';
@@ -41,7 +42,9 @@ function selectRunFont(
   run: TextRun,
   style: TextStyle,
 ): PDFKit.PDFDocument {
-  return document.font(getFontPath(assetsDirectory, run.fontName), style.size);
+  // pdfkit accepts a parsed font, which spares each report the parsing; its type definitions lack that form.
+  const font = loadFont(assetsDirectory, run.fontName) as unknown as PDFKit.Mixins.PDFFontSource;
+  return document.font(font, style.size);
 }
 
 function createLine(sheet: Sheet, line: TextLine, style: TextStyle, width: number): Block {

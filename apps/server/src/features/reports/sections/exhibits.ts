@@ -21,11 +21,15 @@ export function createExhibitStatus(sheet: Sheet, { status }: Exhibit, width: nu
   return createStatus(sheet, tone, EXHIBIT_STATUS_TITLES[status], width);
 }
 
+function breakBeforeParenthesis(text: string): string {
+  return text.replace(' (', '\n(');
+}
+
 function listFacts({ record, sealedAt, path }: Exhibit): Fact[] {
   const time = describeCaptureTime(record, sealedAt);
   return [
-    { label: 'Taken', value: time.text, note: time.note },
-    { label: 'Position', value: describeLocation(record) },
+    { label: 'Taken', value: breakBeforeParenthesis(time.text), note: time.note },
+    { label: 'Position', value: breakBeforeParenthesis(describeLocation(record)) },
     {
       label: 'Original file',
       value: path,

@@ -1,5 +1,5 @@
 import { formatDate } from '@photo-proof/protocol/presentation';
-import { create as encodeQrCode } from 'qrcode';
+import QRCode from 'qrcode';
 import { MAP_HEIGHT, MAP_WIDTH } from '../../maps/map-view';
 import { COLORS } from '../../typesetting/colors';
 import { stackBlocks, type Block } from '../layout/blocks';
@@ -11,25 +11,13 @@ import type { Report } from '../report';
 const QR_CODE_SIZE = 92;
 const PADDING = 12;
 
-function createQrCode({ document }: Sheet, url: string): Block {
-  const { modules } = encodeQrCode(url);
-  return {
-    height: QR_CODE_SIZE,
-    draw(x, y) {
-      document
-        .save()
-        .translate(x, y)
-        .scale(QR_CODE_SIZE / modules.size);
-      modules.data.forEach((isDark, index) => {
-        if (isDark) document.rect(index % modules.size, Math.floor(index / modules.size), 1, 1);
-      });
-      document.fill(COLORS.text).restore();
-    },
-  };
+async function createQrCode({ document }: Sheet, url: string): Promise<Block> {
+  // The cell's padding is the quiet zone.
+  const png = await QRCode.toBuffer(url, { margin: 0, scale: 10, color: { dark: COLORS.text } });
+  return { height: QR_CODE_SIZE, draw: (x, y) => void document.image(png, x, y, { width: QR_CODE_SIZE }) };
 }
 
-function createLinkContent({ sheet, share, publicUrl }: Report, width: number): Block {
-  const url = share.verifyUrl ?? `${publicUrl}/verify`;
+function createLinkContent({ sheet, share }: Report, url: string, qrCode: Block, width: number): Block {
   const availableUntil = new Date(Math.min(...share.packs.map((pack) => pack.availableUntil.getTime())));
   const instruction = share.verifyUrl
     ? `Online until ${formatDate(availableUntil.toISOString())}, unless the owner withdraws it.`
@@ -37,7 +25,7 @@ function createLinkContent({ sheet, share, publicUrl }: Report, width: number): 
   const content = stackBlocks(
     [
       createLabel(sheet, 'Check the originals yourself', width),
-      createQrCode(sheet, url),
+      qrCode,
       stackBlocks(
         [
           createText(sheet, url, { ...TEXT_STYLES.code, color: COLORS.accent }, width),
@@ -75,11 +63,17 @@ function createMapContent(sheet: Sheet, map: Buffer | null, width: number): Bloc
   };
 }
 
-export function appendMapAndLink(report: Report, map: Buffer | null): void {
-  const { sheet } = report;
+export async function appendMapAndLink(report: Report, map: Buffer | null): Promise<void> {
+  const { sheet, share, publicUrl } = report;
+  const url = share.verifyUrl ?? `${publicUrl}/verify`;
+  const qrCode = await createQrCode(sheet, url);
   const row = createRow(sheet, [
     { padding: map ? 0 : PADDING, createContent: (width) => createMapContent(sheet, map, width) },
-    { width: sheet.width / 3, padding: PADDING, createContent: (width) => createLinkContent(report, width) },
+    {
+      width: sheet.width / 3,
+      padding: PADDING,
+      createContent: (width) => createLinkContent(report, url, qrCode, width),
+    },
   ]);
   const notice = createText(
     sheet,

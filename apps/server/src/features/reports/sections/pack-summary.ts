@@ -5,11 +5,11 @@ import {
   formatLocalTime,
 } from '@photo-proof/protocol/presentation';
 import { describeContents, getPackTitle } from '../describe-share';
-import { stackBlocks, type Block } from '../layout/blocks';
+import { stackBlocks } from '../layout/blocks';
 import { createFactRow, createLabel, type Fact } from '../layout/cells';
 import { createTitleBand } from '../layout/page-frame';
 import { appendRows, type Sheet } from '../layout/sheet';
-import { createText, TEXT_STYLES } from '../layout/text';
+import { createText, joinLines, TEXT_STYLES } from '../layout/text';
 import type { CheckedPack, Exhibit } from '../verify-share';
 import { createVerdictRow, createWarningRows } from './verdict';
 
@@ -21,12 +21,12 @@ function getTimeFact({ label, record, sealedAt }: Exhibit): Fact {
   };
 }
 
-function createTitleBlockRows(sheet: Sheet, { pack, report, exhibits }: CheckedPack): Block[] {
+export function appendTitleBlock(sheet: Sheet, { pack, report, exhibits }: CheckedPack): void {
   const { manifest, seal } = pack;
   const firstAndLastExhibits = exhibits.filter((_, index) => index === 0 || index === exhibits.length - 1);
   const locatedExhibit = exhibits.find(({ record }) => record.lat !== null) ?? exhibits[0]!;
   const style = TEXT_STYLES.small;
-  return [
+  const rows: Fact[][] = [
     [
       ...firstAndLastExhibits.map(getTimeFact),
       {
@@ -38,27 +38,35 @@ function createTitleBlockRows(sheet: Sheet, { pack, report, exhibits }: CheckedP
     [
       { label: 'Contents', value: describeContents(pack), style },
       { label: `${locatedExhibit.label} position`, value: describeLocation(locatedExhibit.record), style },
-      { label: 'Taken by (self-declared)', value: manifest.capturer_name ?? 'No name given', style },
+      {
+        label: 'Taken by (self-declared)',
+        value: joinLines(manifest.capturer_name ?? '') || 'No name given',
+        style,
+      },
     ],
     [
       {
         label: 'Phone',
         value:
-          [manifest.device_model, describeDevice(report.device)].filter(Boolean).join(' · ') || 'Unknown',
+          [joinLines(manifest.device_model ?? ''), describeDevice(report.device)]
+            .filter(Boolean)
+            .join(' · ') || 'Unknown',
         style,
       },
     ],
-  ].map((facts) => createFactRow(sheet, facts));
+  ];
+  appendRows(
+    sheet,
+    rows.map((facts) => createFactRow(sheet, facts)),
+  );
 }
 
-/** The title, the verdict with its warnings, and the title block. */
-export function appendPackSummary(sheet: Sheet, checkedPack: CheckedPack, bandLabel: string): void {
+export function appendPackVerdict(sheet: Sheet, checkedPack: CheckedPack, bandLabel: string): void {
   appendRows(sheet, [
     createTitleBand(sheet, bandLabel, getPackTitle(checkedPack.pack)),
     createVerdictRow(sheet, [checkedPack]),
     ...createWarningRows(sheet, checkedPack),
   ]);
-  appendRows(sheet, createTitleBlockRows(sheet, checkedPack));
 }
 
 export function appendNote(sheet: Sheet, { pack }: CheckedPack): void {

@@ -28,8 +28,8 @@ function createDetailsCell(report: Report, side: 'Before' | 'After', capture: Pa
       stackBlocks(
         [
           createFact(sheet, { label, value: time.text, note: time.note, style: TEXT_STYLES.strong }, width),
-          !!caption && createText(sheet, joinLines(caption), TEXT_STYLES.body, width),
           createExhibitStatus(sheet, exhibit, width),
+          !!caption && createText(sheet, joinLines(caption), TEXT_STYLES.body, width),
         ],
         2,
       ),

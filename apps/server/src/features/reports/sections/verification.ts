@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { LayerReport } from '@photo-proof/protocol';
 import { describeTrustBasis, LAYER_STATUS_TITLES, LAYER_TEXT } from '@photo-proof/protocol/presentation';
 import { listIdentifiers } from '../describe-share';
@@ -63,15 +64,26 @@ export function appendLayers(sheet: Sheet, { report }: CheckedPack): void {
   );
 }
 
-export function appendTrustBasis(sheet: Sheet, { report }: CheckedPack): void {
-  const { proved, serverAsserted, notProved } = describeTrustBasis(report);
-  appendTable(sheet, 'What this does and does not prove', [
-    createRow(sheet, [
-      createStatementCell(sheet, 'Anyone can confirm', proved),
-      createStatementCell(sheet, 'Rests on Photo Proof’s word', serverAsserted),
-      createStatementCell(sheet, 'No layer proves', notProved),
-    ]),
-  ]);
+/** One table for each group of packs about which the same can be said. */
+export function appendTrustBases(sheet: Sheet, packs: CheckedPack[]): void {
+  const bases = packs.map(({ report }) => describeTrustBasis(report));
+  for (const [index, basis] of bases.entries()) {
+    const packNumbers = bases.flatMap((other, otherIndex) =>
+      isDeepStrictEqual(other, basis) ? [otherIndex + 1] : [],
+    );
+    if (packNumbers[0] !== index + 1) continue;
+    const scope =
+      packNumbers.length === packs.length
+        ? ''
+        : `: ${packNumbers.length === 1 ? 'pack' : 'packs'} ${packNumbers.join(', ')}`;
+    appendTable(sheet, `What this does and does not prove${scope}`, [
+      createRow(sheet, [
+        createStatementCell(sheet, 'Anyone can confirm', basis.proved),
+        createStatementCell(sheet, 'Rests on Photo Proof’s word', basis.serverAsserted),
+        createStatementCell(sheet, 'No layer proves', basis.notProved),
+      ]),
+    ]);
+  }
 }
 
 export function appendIdentifiers(sheet: Sheet, { pack }: CheckedPack): void {
