@@ -9,8 +9,6 @@ export interface CollectionAssignment {
   isNewCollection: boolean;
   /** The user was told that the collection has a live link. */
   isLinkAcknowledged: boolean;
-  /** In server time. */
-  assignedAt: string;
   /** Why the pack was not added. A refused assignment remains until the user has seen it. */
   refusalCode: string | null;
 }
@@ -21,7 +19,6 @@ interface AssignmentRow {
   collection_name: string;
   is_new_collection: number;
   is_link_acknowledged: number;
-  assigned_at: string;
   refusal_code: string | null;
 }
 
@@ -30,7 +27,7 @@ export async function listAssignments(
   userId: string,
 ): Promise<CollectionAssignment[]> {
   const rows = await database.query<AssignmentRow>(
-    'SELECT * FROM collection_assignments WHERE user_id = ? ORDER BY assigned_at',
+    'SELECT * FROM collection_assignments WHERE user_id = ? ORDER BY rowid',
     [userId],
   );
   return rows.map((row) => ({
@@ -39,7 +36,6 @@ export async function listAssignments(
     collectionName: row.collection_name,
     isNewCollection: row.is_new_collection === 1,
     isLinkAcknowledged: row.is_link_acknowledged === 1,
-    assignedAt: row.assigned_at,
     refusalCode: row.refusal_code,
   }));
 }
@@ -51,8 +47,8 @@ export async function saveAssignment(
 ): Promise<void> {
   await database.query(
     `INSERT OR REPLACE INTO collection_assignments (pack_id, user_id, collection_id, collection_name,
-       is_new_collection, is_link_acknowledged, assigned_at, refusal_code)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?)`,
+       is_new_collection, is_link_acknowledged, refusal_code)
+     VALUES (?, ?, ?, ?, ?, ?, ?)`,
     [
       assignment.packId,
       userId,
@@ -60,7 +56,6 @@ export async function saveAssignment(
       assignment.collectionName,
       Number(assignment.isNewCollection),
       Number(assignment.isLinkAcknowledged),
-      assignment.assignedAt,
       assignment.refusalCode,
     ],
   );

@@ -1,6 +1,9 @@
 import type { SqlDatabase } from '../ports/sql-database';
 
-/** Append only: `PRAGMA user_version` counts the migrations that a phone has applied. */
+/**
+ * Append only: `PRAGMA user_version` counts the migrations that a phone has applied. Cached responses are
+ * read without validation, so a release that changes their schema clears them in a migration.
+ */
 const MIGRATIONS = [
   `CREATE TABLE users (
      id TEXT PRIMARY KEY,
@@ -62,7 +65,6 @@ const MIGRATIONS = [
      collection_name TEXT NOT NULL,
      is_new_collection INTEGER NOT NULL,
      is_link_acknowledged INTEGER NOT NULL,
-     assigned_at TEXT NOT NULL,
      refusal_code TEXT
    );`,
 ];

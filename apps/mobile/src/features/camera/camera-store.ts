@@ -1,7 +1,6 @@
 import { PROFILE_LIMITS, type ProfileLimits } from '@photo-proof/api';
 import type { CaptureKind, LocationStatus, Profile } from '@photo-proof/protocol/signing';
 import { actionBound, computed, makeObservable, observable, observableRef, runInAction } from 'mobx';
-import { subscribeToAbort } from '../../concurrency/abort-signals';
 import type { StoredCapture } from '../../database/captures';
 import { type Guide, saveGuides, saveSubmission } from '../../database/unsealed-packs';
 import { reportError } from '../../errors/report-error';
@@ -72,7 +71,6 @@ export class CameraStore {
       finish: actionBound,
       finishAndContinue: actionBound,
     });
-    subscribeToAbort(context.signal, () => this.deactivate());
   }
 
   get items(): CameraItem[] {

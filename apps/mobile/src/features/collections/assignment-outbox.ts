@@ -43,6 +43,10 @@ export class AssignmentOutbox {
     runInAction(() => this.#byPackId.set(assignment.packId, assignment));
   }
 
+  async updatePending(collectionId: string, changes: Partial<CollectionAssignment>): Promise<void> {
+    for (const assignment of this.listPending(collectionId)) await this.put({ ...assignment, ...changes });
+  }
+
   async remove(packId: string): Promise<void> {
     if (!this.#byPackId.has(packId)) return;
     await deleteAssignment(this.#context.ports.database, packId);

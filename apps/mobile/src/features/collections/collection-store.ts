@@ -1,4 +1,10 @@
-import { type CollectionDetail, type CollectionSummary, MAX_NAME_LENGTH } from '@photo-proof/api';
+import {
+  type CollectionDetail,
+  type CollectionLinkRequest,
+  type CollectionSummary,
+  type Link,
+  MAX_NAME_LENGTH,
+} from '@photo-proof/api';
 import { actionBound, computed, makeObservable, observable, observableRef, runInAction } from 'mobx';
 import pLimit from 'p-limit';
 import { coalesceCalls } from '../../concurrency/coalesce-calls';
@@ -58,6 +64,7 @@ export class CollectionStore {
       dismissNotice: actionBound,
       removePack: actionBound,
       loadDetail: actionBound,
+      createLink: actionBound,
       create: actionBound,
       rename: actionBound,
       delete: actionBound,
@@ -97,7 +104,7 @@ export class CollectionStore {
 
   /** Works offline, for a sealed or an unsealed pack. */
   async assign(packId: string, choice: CollectionChoice): Promise<CollectionOption> {
-    const { ports, serverClock } = this.#context;
+    const { ports } = this.#context;
     const option =
       choice.id === null ? this.#toOption(ports.random.createUuid(), cleanName(choice.name)) : choice;
     await this.#outbox.put({
@@ -106,7 +113,6 @@ export class CollectionStore {
       collectionName: option.name,
       isNewCollection: !option.isOnServer && !this.#findSummary(option.id),
       isLinkAcknowledged: option.hasLiveLink,
-      assignedAt: new Date(serverClock.estimateTimeMs()).toISOString(),
       refusalCode: null,
     });
     if (this.#packCache.findSummary(packId)) void this.refresh();
@@ -146,6 +152,18 @@ export class CollectionStore {
     await this.#packCache.putSummaries(detail.packs);
     for (const pack of formerPacks) await this.#packCache.fetchDetail(pack.id);
     return detail;
+  }
+
+  /** The link is meant for the whole collection, including the packs that this phone has yet to add. */
+  async createLink(id: string, request: CollectionLinkRequest): Promise<Link> {
+    const link = await this.#runExclusively(async () => {
+      await this.#createIfNew(id);
+      const createdLink = await this.#context.api.createCollectionLink(id, request);
+      await this.#outbox.updatePending(id, { isLinkAcknowledged: true });
+      return createdLink;
+    });
+    await this.refresh();
+    return link;
   }
 
   async create(name: string): Promise<string> {
@@ -204,9 +222,7 @@ export class CollectionStore {
   async #putCollection(id: string, name: string): Promise<void> {
     const summary = await this.#context.api.putCollection(id, name);
     await this.#setSummaries([summary, ...this.summaries.filter((other) => other.id !== id)]);
-    for (const assignment of this.#outbox.listPending(id)) {
-      await this.#outbox.put({ ...assignment, collectionName: name, isNewCollection: false });
-    }
+    await this.#outbox.updatePending(id, { collectionName: name, isNewCollection: false });
   }
 
   /** Also carries renames and deletions over to the cached packs. */

@@ -10,7 +10,8 @@ export async function sendAssignment(
   collection: CollectionSummary | undefined,
 ): Promise<string | null> {
   if (!collection) return 'collection_not_found';
-  if (hasUnacknowledgedLink(assignment, collection)) return 'has_live_link';
+  // The link was made on another device, or was missing from the cache when the user chose.
+  if (collection.links.length > 0 && !assignment.isLinkAcknowledged) return 'has_live_link';
   try {
     await api.addCollectionPack(collection.id, assignment.packId);
     return null;
@@ -18,15 +19,4 @@ export async function sendAssignment(
     if (error instanceof AppError && !error.isTransient) return error.code;
     throw error;
   }
-}
-
-/**
- * A link older than the assignment was missing from the phone's cache when the user chose. A newer one was
- * made by an owner who had already put the pack in the collection.
- */
-function hasUnacknowledgedLink(assignment: CollectionAssignment, collection: CollectionSummary): boolean {
-  return (
-    !assignment.isLinkAcknowledged &&
-    collection.links.some((link) => link.created_at <= assignment.assignedAt)
-  );
 }

@@ -31,6 +31,7 @@ export class SessionStore {
   readonly #tokenStore: TokenStore;
   readonly #serverClock: ServerClock;
   #abortController = new AbortController();
+  #wasConfirmationUnanswered = false;
 
   constructor(ports: Ports, send: SendRequest) {
     this.#ports = ports;
@@ -86,7 +87,7 @@ export class SessionStore {
   }
 
   async verifyEmail(request: CodeConfirmationRequest): Promise<void> {
-    await this.#beginSession(await this.#publicApi.verifyEmail(request));
+    await this.#beginSession(await this.#confirmCode('verifyEmail', request));
   }
 
   async signIn(request: SignInRequest): Promise<void> {
@@ -102,7 +103,7 @@ export class SessionStore {
   }
 
   async confirmPasswordReset(request: CodeConfirmationRequest): Promise<void> {
-    await this.#beginSession(await this.#publicApi.confirmPasswordReset(request));
+    await this.#beginSession(await this.#confirmCode('confirmPasswordReset', request));
   }
 
   /** Works offline. The account's device key and unsealed packs stay for its next sign-in. */
@@ -123,6 +124,22 @@ export class SessionStore {
     await ignoreErrorCode('session_expired', api.deleteAccount());
     await this.#endSession('deleted');
     await wipeDeletedUsers(this.#ports);
+  }
+
+  /** A code works once. If an unanswered request has used it up, the password is already set. */
+  async #confirmCode(
+    route: 'verifyEmail' | 'confirmPasswordReset',
+    request: CodeConfirmationRequest,
+  ): Promise<TokensResponse> {
+    try {
+      return await this.#publicApi[route](request);
+    } catch (error) {
+      if (hasErrorCode(error, 'network_error')) this.#wasConfirmationUnanswered = true;
+      if (!this.#wasConfirmationUnanswered || !hasErrorCode(error, 'invalid_code')) throw error;
+      return this.#publicApi.signIn({ email: request.email, password: request.password }).catch(() => {
+        throw error;
+      });
+    }
   }
 
   async #beginSession(tokens: TokensResponse): Promise<void> {
