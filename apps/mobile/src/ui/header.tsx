@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Band } from './band';
 import { IconButton } from './icon-button';
 import { Text } from './text';
-import { MAX_FIXED_FONT_SCALE } from './theme';
+import { createStylesHook, MAX_FIXED_FONT_SCALE } from './theme';
 
 interface HeaderProps {
   title: string;
@@ -15,6 +15,7 @@ interface HeaderProps {
 }
 
 export function Header({ title, overline, children }: HeaderProps): ReactNode {
+  const styles = useStyles();
   const navigation = useNavigation();
   return (
     <Band>
@@ -47,13 +48,15 @@ export function Header({ title, overline, children }: HeaderProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook((colors) => ({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
     minHeight: 64,
     paddingHorizontal: 4,
     paddingVertical: 8,
+    borderBottomWidth: 1,
+    borderColor: colors.bandEdge,
   },
   titles: { flex: 1, paddingStart: 4, paddingEnd: 12 },
-});
+}));

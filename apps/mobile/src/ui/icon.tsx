@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import * as icons from './icons';
 import { useColors, type ColorName } from './theme';
@@ -11,7 +11,7 @@ interface IconProps {
   size?: number;
 }
 
-export function Icon({ name, color = 'text', size = 20 }: IconProps): ReactNode {
+export const Icon = memo(function Icon({ name, color = 'text', size = 20 }: IconProps): ReactNode {
   const colors = useColors();
   const LucideIcon = icons[name];
   return (
@@ -19,4 +19,4 @@ export function Icon({ name, color = 'text', size = 20 }: IconProps): ReactNode 
       <LucideIcon color={colors[color]} size={size} strokeWidth={size < 20 ? 2.5 : 1.75} />
     </View>
   );
-}
+});

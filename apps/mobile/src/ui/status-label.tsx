@@ -9,9 +9,17 @@ export interface Status {
   tone: Tone;
   icon: IconName;
   label: string;
+  /** A measurement after the label. It keeps its letter case. */
+  value?: string;
 }
 
-export function StatusLabel({ tone, icon, label, isFilled }: Status & { isFilled?: boolean }): ReactNode {
+export function StatusLabel({
+  tone,
+  icon,
+  label,
+  value,
+  isFilled,
+}: Status & { isFilled?: boolean }): ReactNode {
   const colors = useColors();
   const { foreground, background } = TONE_COLORS[tone];
   return (
@@ -19,6 +27,12 @@ export function StatusLabel({ tone, icon, label, isFilled }: Status & { isFilled
       <Icon name={icon} color={foreground} size={14} />
       <Text variant="label" color={foreground} style={styles.label}>
         {label}
+        {value !== undefined && (
+          <Text variant="label" color={foreground} style={styles.value}>
+            {' '}
+            {value}
+          </Text>
+        )}
       </Text>
     </View>
   );
@@ -28,4 +42,5 @@ const styles = StyleSheet.create({
   status: { flexDirection: 'row', alignItems: 'center', flexShrink: 1, gap: 4 },
   filled: { paddingHorizontal: 8, paddingVertical: 4, borderRadius: CORNER_RADIUS },
   label: { flexShrink: 1 },
+  value: { textTransform: 'none' },
 });

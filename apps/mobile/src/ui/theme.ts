@@ -5,6 +5,7 @@ const lightColors = {
   band: '#0B3157',
   onBand: '#FFFFFF',
   onBandMuted: '#B9D2EC',
+  bandEdge: '#0B3157',
   bandRule: '#FFFFFF47',
   background: '#F3F7FB',
   surface: '#FFFFFF',
@@ -33,6 +34,7 @@ export type ColorName = keyof Colors;
 const darkColors: Colors = {
   ...lightColors,
   band: '#0C2A49',
+  bandEdge: '#27466B',
   background: '#07182B',
   surface: '#0D2340',
   text: '#E9F1FA',

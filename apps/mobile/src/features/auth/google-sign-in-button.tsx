@@ -52,14 +52,19 @@ function LinkAccountDialog({ idToken, onClose }: { idToken: string; onClose: () 
 
   return (
     <Dialog
-      title="Enter your Photo Proof password"
-      message="This address needs it once; after that, Google signs you in. If you have none, go back and choose Create account or Forgot password."
+      title="One more step"
+      message="Enter your password once; after that, Google signs you in. If you have none, go back and choose Create account or Forgot password."
       dismissLabel="Go back"
       onDismiss={onClose}
       action={{ label: 'Continue', isBusy: request.isSending, onPress: linkAccount }}
     >
       <Stack isPadded>
-        <PasswordField control={control} name="password" onSubmitEditing={() => linkAccount()} />
+        <PasswordField
+          control={control}
+          name="password"
+          label="Photo Proof password"
+          onSubmitEditing={() => linkAccount()}
+        />
         <FormError message={request.errorMessage} />
       </Stack>
     </Dialog>

@@ -42,10 +42,7 @@ export const CameraControls = observer(function CameraControls({
 
   return (
     <View style={{ paddingBottom: insets.bottom }}>
-      <ThumbnailStrip
-        store={store}
-        onOpen={(position) => navigation.navigate('CaptureReview', { packId, position })}
-      />
+      <ThumbnailStrip store={store} packId={packId} />
       <ModeToggle store={store} mode={mode} onChange={onModeChange} />
       <View style={styles.shutterRow}>
         <View style={styles.side}>

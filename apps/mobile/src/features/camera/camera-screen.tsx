@@ -22,7 +22,8 @@ export const CameraScreen = observer(function CameraScreen({ route }: ScreenProp
   const store = useUserServices().getCamera(packId);
   const isActive = useCameraLifecycle(store);
   const [mode, setMode] = useState<CaptureKind>('photo');
-  const [readyCamera, setReadyCamera] = useState<{ mode: CaptureKind; hasTorch: boolean } | null>(null);
+  const [readyMode, setReadyMode] = useState<CaptureKind | null>(null);
+  const [hasTorch, setHasTorch] = useState(false);
   const [hasCameraFailed, setHasCameraFailed] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
   // Android shows one permission dialog at a time.
@@ -40,7 +41,7 @@ export const CameraScreen = observer(function CameraScreen({ route }: ScreenProp
 
   function handleCameraError(error: Error): void {
     reportError(ports, 'camera', error);
-    setReadyCamera(null);
+    setReadyMode(null);
     setHasCameraFailed(true);
   }
 
@@ -68,7 +69,11 @@ export const CameraScreen = observer(function CameraScreen({ route }: ScreenProp
             mode={mode}
             isAudioEnabled={microphonePermission.status === 'granted'}
             isTorchOn={isTorchOn}
-            onReady={({ hasTorch }) => setReadyCamera({ mode, hasTorch })}
+            onReady={(features) => {
+              setReadyMode(mode);
+              setHasTorch(features.hasTorch);
+            }}
+            onStopped={() => setReadyMode(null)}
             onError={handleCameraError}
             style={{ flex: 1 }}
           />
@@ -79,9 +84,9 @@ export const CameraScreen = observer(function CameraScreen({ route }: ScreenProp
         store={store}
         mode={mode}
         onModeChange={setMode}
-        isCameraReady={readyCamera?.mode === mode}
+        isCameraReady={readyMode === mode}
         isTorchOn={isTorchOn}
-        onTorchChange={readyCamera?.hasTorch ? setIsTorchOn : null}
+        onTorchChange={hasTorch ? setIsTorchOn : null}
       />
       <PermissionWarning
         permission={locationPermission}

@@ -2,7 +2,6 @@ import { getCaptureLabel } from '@photo-proof/protocol/presentation';
 import { TEXT_LIMITS } from '@photo-proof/protocol/signing';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
-import { AppError } from '../../errors/app-error';
 import { useAction } from '../../hooks/use-action';
 import type { ScreenProps } from '../../navigation/routes';
 import { useUserServices } from '../../services-context';
@@ -38,16 +37,6 @@ export const CaptureReviewScreen = observer(function CaptureReviewScreen({
     await store.discard(item.index);
     navigation.goBack();
   });
-
-  async function saveCaption(index: number, caption: string): Promise<void> {
-    const earlierError = store.error;
-    await store.setCaption(index, caption);
-    const { error } = store;
-    if (error === null || error === earlierError) return;
-    // The dialog shows the error and keeps the text.
-    store.dismissError();
-    throw new AppError(error, `the caption of capture ${index} was not saved`);
-  }
 
   if (!item) return <Screen />;
   const isSaving = item.status === 'saving';
@@ -95,7 +84,7 @@ export const CaptureReviewScreen = observer(function CaptureReviewScreen({
           }}
           initialText={item.caption ?? ''}
           submitLabel="Save"
-          onSubmit={(caption) => saveCaption(item.index, caption)}
+          onSubmit={(caption) => store.setCaption(item.index, caption)}
           onClose={() => setIsEditingCaption(false)}
         />
       )}

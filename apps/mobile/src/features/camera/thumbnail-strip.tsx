@@ -1,7 +1,8 @@
 import { getCaptureLabel } from '@photo-proof/protocol/presentation';
 import { observer } from 'mobx-react-lite';
-import { useRef, type ReactNode } from 'react';
+import { memo, useRef, type ReactNode } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
+import { useAppNavigation } from '../../navigation/routes';
 import { formatCount } from '../../ui/format-quantities';
 import { Icon } from '../../ui/icon';
 import { Spinner } from '../../ui/spinner';
@@ -16,12 +17,12 @@ const THUMBNAIL_SIZE = 56;
 
 interface ThumbnailStripProps {
   store: CameraStore;
-  onOpen: (position: number) => void;
+  packId: string;
 }
 
 export const ThumbnailStrip = observer(function ThumbnailStrip({
   store,
-  onOpen,
+  packId,
 }: ThumbnailStripProps): ReactNode {
   const styles = useStyles();
   const scrollViewRef = useRef<ScrollView>(null);
@@ -54,10 +55,10 @@ export const ThumbnailStrip = observer(function ThumbnailStrip({
         {store.items.map((item, position) => (
           <StripItem
             key={item.index}
-            item={item}
-            ordinal={position + 1}
+            {...item}
+            packId={packId}
+            position={position}
             isDisabled={store.isRecording || store.isFinishing}
-            onPress={() => onOpen(position)}
           />
         ))}
       </ScrollView>
@@ -65,34 +66,38 @@ export const ThumbnailStrip = observer(function ThumbnailStrip({
   );
 });
 
-interface StripItemProps {
-  item: CameraItem;
-  ordinal: number;
+interface StripItemProps extends CameraItem {
+  packId: string;
+  position: number;
   isDisabled: boolean;
-  onPress: () => void;
 }
 
-const StripItem = observer(function StripItem({
-  item,
-  ordinal,
+// Its props are primitives, so a shutter press renders only the new item.
+const StripItem = memo(function StripItem({
+  kind,
+  status,
+  thumbnailUri,
+  packId,
+  position,
   isDisabled,
-  onPress,
 }: StripItemProps): ReactNode {
   const styles = useStyles();
-  const isSaved = item.status === 'saved';
+  const navigation = useAppNavigation();
+  const ordinal = position + 1;
+  const isSaved = status === 'saved';
   return (
     <Pressable
       role="button"
-      aria-label={`${getCaptureLabel(item.kind, ordinal)}, ${isSaved ? 'signed and saved' : 'saving'}`}
+      aria-label={`${getCaptureLabel(kind, ordinal)}, ${isSaved ? 'signed and saved' : 'saving'}`}
       disabled={isDisabled || !isSaved}
-      onPress={onPress}
+      onPress={() => navigation.navigate('CaptureReview', { packId, position })}
       style={({ pressed }) => pressed && styles.pressed}
     >
       <Thumbnail
-        uri={item.thumbnailUri}
-        placeholderIcon={item.kind}
+        uri={thumbnailUri}
+        placeholderIcon={kind}
         ordinal={ordinal}
-        isVideo={item.kind === 'video'}
+        isVideo={kind === 'video'}
         style={styles.thumbnail}
       >
         <View style={[styles.mark, isSaved && styles.savedMark]}>

@@ -45,9 +45,12 @@ export const Viewfinder = observer(function Viewfinder({
         <StatusLabel isFilled {...getLocationStatus(store.location)} />
         {isMuted && <StatusLabel isFilled tone="caution" icon="warning" label="No sound" />}
         {store.remainingSeconds !== null && (
-          <Text role="timer" variant="counter" color="onAccent" style={styles.countdown}>
-            {formatDuration(store.remainingSeconds * 1000)} left
-          </Text>
+          <View style={styles.countdown}>
+            <View style={styles.recordingMark} />
+            <Text role="timer" variant="counter">
+              {formatDuration(store.remainingSeconds * 1000)} left
+            </Text>
+          </View>
         )}
       </View>
       <View style={styles.notices}>
@@ -70,7 +73,7 @@ export const Viewfinder = observer(function Viewfinder({
 
 function getLocationStatus({ status, accuracyM }: CameraStore['location']): Status {
   if (status !== 'ok') return LOCATION_PROBLEMS[status];
-  return { tone: 'pass', icon: 'location', label: `GPS ±${Math.ceil(accuracyM ?? 0)} m` };
+  return { tone: 'pass', icon: 'location', label: 'GPS', value: `±${Math.ceil(accuracyM ?? 0)} m` };
 }
 
 const useStyles = createStylesHook((colors) => ({
@@ -87,11 +90,15 @@ const useStyles = createStylesHook((colors) => ({
     pointerEvents: 'none',
   },
   countdown: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 8,
     marginStart: 'auto',
     paddingHorizontal: 8,
     paddingVertical: 4,
     borderRadius: CORNER_RADIUS,
-    backgroundColor: colors.fail,
+    backgroundColor: colors.background,
   },
+  recordingMark: { width: 12, height: 12, backgroundColor: colors.record },
   notices: { position: 'absolute', bottom: 0, left: 0, right: 0 },
 }));

@@ -3,7 +3,7 @@ import { describeLocation } from '@photo-proof/protocol/presentation';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { Section } from '../../ui/section';
-import { createStylesHook } from '../../ui/theme';
+import { createStylesHook, useIsDark } from '../../ui/theme';
 import { TitleBlock, TitleBlockCell } from '../../ui/title-block';
 
 export function LocationSection({
@@ -14,6 +14,7 @@ export function LocationSection({
   mapUri: string | null;
 }): ReactNode {
   const styles = useStyles();
+  const isDark = useIsDark();
   const capture = detail.captures.find(({ record }) => record.lat !== null) ?? detail.captures[0];
   if (!capture) return null;
   return (
@@ -23,7 +24,7 @@ export function LocationSection({
           source={mapUri}
           accessibilityLabel="Map of the location"
           cachePolicy="memory"
-          style={styles.map}
+          style={[styles.map, isDark && styles.dimmed]}
         />
       )}
       <TitleBlock>
@@ -40,4 +41,5 @@ export function LocationSection({
 
 const useStyles = createStylesHook((colors) => ({
   map: { width: '100%', aspectRatio: 5 / 3, backgroundColor: colors.accentSurface },
+  dimmed: { opacity: 0.75 },
 }));

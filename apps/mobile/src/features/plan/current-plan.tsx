@@ -38,8 +38,19 @@ export function CurrentPlan({ account }: { account: Account }): ReactNode {
       </Row>
       <TitleBlock>
         <TitleBlockCell label="Packs kept for" value={PLANS[account.tier].retentionLabel} />
-        <TitleBlockCell label="Renewal date" value={period_end ? formatDate(period_end) : 'None'} />
+        <TitleBlockCell
+          label="Renewal date"
+          value={period_end ? formatDate(period_end) : 'None'}
+          detail={describeNextPeriod(account)}
+        />
       </TitleBlock>
     </>
   );
+}
+
+function describeNextPeriod({ next_tier, paid_until }: Account): string | undefined {
+  if (next_tier === null || paid_until === null) return;
+  return next_tier === 'free'
+    ? 'Then Free, unless you renew'
+    : `Then ${PLANS[next_tier].name}. Paid until ${formatDate(paid_until)}`;
 }

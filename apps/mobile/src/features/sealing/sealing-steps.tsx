@@ -13,9 +13,9 @@ import { STEP_NAMES } from './sealing-text';
 import type { SealingProgress } from './seal-pack';
 
 const STEPS = [
-  { id: 'uploading', description: 'The originals go to your vault, byte for byte.' },
-  { id: 'attesting', description: 'Google Play vouches for this phone and this app.' },
-  { id: 'sealing', description: 'The server checks every signature and adds its own.' },
+  { id: 'uploading', description: 'The originals go to your vault.' },
+  { id: 'attesting', description: 'Google Play checks this phone.' },
+  { id: 'sealing', description: 'The server checks and signs.' },
   { id: 'sealed', description: 'The link is ready to share.' },
 ] as const;
 

@@ -1,6 +1,5 @@
 import { EXPIRES_SOON_DAYS } from '@photo-proof/api';
-import { observer } from 'mobx-react-lite';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useAppNavigation } from '../../navigation/routes';
 import { useServices } from '../../services-context';
 import { formatDate, formatDateTime } from '../../ui/format-dates';
@@ -11,14 +10,14 @@ import type { VaultRow } from './vault-store';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-interface SealedPackRowProps {
-  pack: VaultRow;
+interface SealedPackRowProps extends VaultRow {
   isCollectionHidden?: boolean;
 }
 
-export const SealedPackRow = observer(function SealedPackRow({
-  pack,
+// The store rebuilds every row object when one thumbnail arrives, so the fields are compared one by one.
+export const SealedPackRow = memo(function SealedPackRow({
   isCollectionHidden,
+  ...pack
 }: SealedPackRowProps): ReactNode {
   const navigation = useAppNavigation();
   const { clock } = useServices().ports;

@@ -106,6 +106,8 @@ const useStyles = createStylesHook((colors) => ({
     paddingHorizontal: GUTTER,
     paddingTop: 8,
     paddingBottom: GUTTER,
+    borderBottomWidth: 1,
+    borderColor: colors.bandEdge,
   },
   usageLabels: { flexDirection: 'row', alignItems: 'center', gap: 4, minHeight: 20 },
   planName: { flex: 1 },

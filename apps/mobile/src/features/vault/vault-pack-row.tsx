@@ -11,7 +11,7 @@ interface VaultPackRowProps {
 
 export function VaultPackRow({ pack, isCollectionHidden }: VaultPackRowProps): ReactNode {
   return 'sealed_at' in pack ? (
-    <SealedPackRow pack={pack} isCollectionHidden={isCollectionHidden} />
+    <SealedPackRow {...pack} isCollectionHidden={isCollectionHidden} />
   ) : (
     <UnsealedPackRow pack={pack} isCollectionHidden={isCollectionHidden} />
   );

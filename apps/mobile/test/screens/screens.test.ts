@@ -1,0 +1,4 @@
+// Jest loads React Native and the app again for every test file, so these suites share one.
+import './account-suite';
+import './capture-suite';
+import './vault-suite';

@@ -1,0 +1,30 @@
+import { createFakePhone } from '@photo-proof/mobile-dev';
+import { configure, render } from '@testing-library/react-native';
+import { createApp } from '../../../src/create-app';
+import { createSignedInPhone, startApp } from '../../support/simulated-phone';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+// The stores change whenever the real server answers, which no act() call can enclose.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+export function renderApp(services) {
+  const App = createApp(services);
+  render(<App />);
+}
+
+/** A new phone, on the Sign in screen. */
+export async function renderSignedOutApp() {
+  const phone = await createFakePhone();
+  renderApp(await startApp(phone));
+  return { phone };
+}
+
+/** A new phone, in the Vault. Takes the options of `createSignedInPhone`. */
+export async function renderSignedInApp(options = {}) {
+  const signedInPhone = await createSignedInPhone(options);
+  renderApp(signedInPhone.services);
+  return signedInPhone;
+}
