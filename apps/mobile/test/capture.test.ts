@@ -311,9 +311,18 @@ describe('Done', () => {
     expect(prompts).toHaveLength(1);
   });
 
+  test('signs the name of the capturer', async () => {
+    const { app } = await createSignedInPhone();
+    await app.account.setCapturerName(' Site Inspector ');
+
+    const { verify_url } = await sealNewPack(app);
+
+    const { manifest } = await (await fetch(`${verify_url}/pack.json`)).json();
+    expect(manifest.capturer_name).toBe('Site Inspector');
+  });
+
   test('signs text without NUL and lone surrogates, cut at a code point', async () => {
     const { app } = await createSignedInPhone();
-    await app.account.setCapturerName(' Ann\0 ');
     const { packId, camera } = await openCamera(app, { photoCount: 1, title: '🏠'.repeat(81), note: ' \n ' });
     await camera.setCaption(0, 'Leak\ud83d under\0 sink');
 

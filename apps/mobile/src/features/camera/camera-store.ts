@@ -2,12 +2,12 @@ import { PROFILE_LIMITS, type ProfileLimits } from '@photo-proof/api';
 import type { CaptureKind, LocationStatus, Profile } from '@photo-proof/protocol/signing';
 import { actionBound, computed, makeObservable, observable, observableRef, runInAction } from 'mobx';
 import type { StoredCapture } from '../../database/captures';
-import { type Guide, saveGuides, saveSubmission } from '../../database/unsealed-packs';
+import { type Guide, saveGuides } from '../../database/unsealed-packs';
 import { reportError } from '../../errors/report-error';
 import type { Unsubscribe } from '../../ports/unsubscribe';
 import type { CollectionChoice, CollectionOption, CollectionStore } from '../collections/collection-store';
 import type { DeviceKeyStore } from '../device-keys/device-key-store';
-import { buildSubmission } from '../sealing/build-submission';
+import { finishPack } from '../sealing/finish-pack';
 import type { UnsealedPack } from '../sealing/unsealed-pack';
 import type { UnsealedPackStore } from '../sealing/unsealed-pack-store';
 import type { AccountStore } from '../session/account-store';
@@ -250,14 +250,7 @@ export class CameraStore {
     await this.#writer.waitUntilIdle();
     await this.#writer.completeCaptures();
     if (this.#pack.captures.length === 0) return false;
-    const submission = await buildSubmission(
-      this.#context,
-      this.#pack,
-      await deviceKey.getSigner(),
-      account.capturerName,
-    );
-    await saveSubmission(this.#context.ports.database, submission);
-    this.#pack.changeStatus({ state: 'pending' });
+    await finishPack(this.#context, this.#pack, await deviceKey.getSigner(), account.capturerName);
     return true;
   }
 

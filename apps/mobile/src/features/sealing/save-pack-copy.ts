@@ -2,7 +2,7 @@ import { reportError } from '../../errors/report-error';
 import type { FilePath } from '../../ports/files';
 import type { Ports } from '../../ports/ports';
 import type { FileCopy } from '../../ports/share-sheet';
-import { listCaptureRecords } from './build-submission';
+import { listCaptureRecords } from './list-capture-records';
 import type { UnsealedPack } from './unsealed-pack';
 
 const RECORDS_FILE_NAME = 'captures.json';

@@ -13,7 +13,7 @@ import { TokenStore } from '../../api/token-store';
 import { createUserApi } from '../../api/user-api';
 import { migrateDatabase } from '../../database/migrations';
 import { listUsers, saveSignedInUser, saveUserStatus, type User } from '../../database/users';
-import { ignoreErrorCode } from '../../errors/app-error';
+import { hasErrorCode, ignoreErrorCode } from '../../errors/app-error';
 import { reportError } from '../../errors/report-error';
 import type { Ports } from '../../ports/ports';
 import { ServerClock } from '../clock/server-clock';

@@ -21,6 +21,8 @@ const controlServer = createServer(async (request, response) => {
     response.end(JSON.stringify({ error: error.stack }));
   }
 });
+// A busy Jest worker would otherwise reuse a connection that has just been closed.
+controlServer.keepAliveTimeout = 0;
 await once(controlServer.listen(0, '127.0.0.1'), 'listening');
 process.send({ serverUrl: server.url, controlUrl: `http://127.0.0.1:${controlServer.address().port}` });
 

@@ -1,47 +1,27 @@
 import {
-  type CaptureRecord,
   encodeCanonicalJson,
   hashCanonicalJson,
   type Manifest,
-  MIME_BY_KIND,
   PROTOCOL_VERSION,
-  type Submission,
 } from '@photo-proof/protocol/signing';
+import { saveSubmission } from '../../database/unsealed-packs';
 import { cleanText } from '../../text/clean-text';
 import type { DeviceSigner } from '../device-keys/device-key-store';
 import { requestBiometricProof } from '../device-keys/request-biometric-proof';
 import type { UserContext } from '../session/user-context';
+import { listCaptureRecords } from './list-capture-records';
 import type { UnsealedPack } from './unsealed-pack';
 
 const MAX_DEVICE_MODEL_LENGTH = 80;
 
-/** The records of the captures that have been signed. */
-export function listCaptureRecords(pack: UnsealedPack): CaptureRecord[] {
-  return pack.captures.flatMap(({ index, kind, shutter, caption, signedFile }) => {
-    if (!signedFile) return [];
-    const { sha256, bytes, duration_ms, device_sig } = signedFile;
-    return {
-      index,
-      kind,
-      mime: MIME_BY_KIND[kind],
-      bytes,
-      duration_ms,
-      sha256,
-      ...shutter,
-      caption,
-      device_sig,
-    };
-  });
-}
-
-/** Builds the manifest, asks for the biometric confirmation and signs. Needs no network. */
-export async function buildSubmission(
+/** Builds the manifest, has both keys sign it and makes the pack pending. Needs no network. */
+export async function finishPack(
   context: UserContext,
   pack: UnsealedPack,
   signer: DeviceSigner,
   capturerName: string | null,
-): Promise<Submission> {
-  const { settings } = context.ports;
+): Promise<void> {
+  const { database, settings } = context.ports;
   const captures = listCaptureRecords(pack);
   const confirmedManifest: Manifest = {
     protocol: PROTOCOL_VERSION,
@@ -63,5 +43,7 @@ export async function buildSubmission(
     encodeCanonicalJson(confirmedManifest),
   );
   const manifest = { ...confirmedManifest, biometric_ok: biometric !== null };
-  return { manifest, captures, device_sig: await signer.sign(encodeCanonicalJson(manifest)), biometric };
+  const deviceSignature = await signer.sign(encodeCanonicalJson(manifest));
+  await saveSubmission(database, { manifest, captures, device_sig: deviceSignature, biometric });
+  pack.changeStatus({ state: 'pending' });
 }
