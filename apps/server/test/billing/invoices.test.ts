@@ -3,11 +3,12 @@ import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { createInvoiceBilling } from '../../src/adapters/invoice-billing';
 import { registerBillingCommands } from '../../src/admin/billing-commands';
 import { expiryJob } from '../../src/features/retention/expiry-job';
+import { insertPackRows } from '../support/insert-pack-rows';
 import { createSealedPack } from '../support/packs';
 import {
   getAccount,
   getExpiryDate,
-  getLinkStatus,
+  getPackSummary,
   orderArchival,
   orderPlan,
   receiveMails,
@@ -24,7 +25,8 @@ const server = useTestServer({
 async function createFreePack() {
   server.clock.set('2027-01-10T12:00Z');
   const user = await createUser(server);
-  return { user, pack: await createSealedPack(user) };
+  const [pack] = await insertPackRows(user, 1);
+  return { user, pack };
 }
 
 describe('a pending checkout', () => {
@@ -40,7 +42,8 @@ describe('a pending checkout', () => {
   });
 
   test('shows on its pack', async () => {
-    const { user, pack } = await createFreePack();
+    const user = await createUser(server);
+    const pack = await createSealedPack(user);
 
     await orderArchival(user, pack, 3);
 
@@ -182,10 +185,10 @@ describe('payment events', () => {
 });
 
 describe('payment grace', () => {
-  async function getLinkStatusAt(time, pack) {
+  async function getPackStateAt(time, user, pack) {
     server.clock.set(time);
     await expiryJob.run(server.dependencies);
-    return getLinkStatus(server, pack);
+    return (await getPackSummary(user, pack)).state;
   }
 
   test.each([
@@ -196,8 +199,8 @@ describe('payment grace', () => {
 
     await order(user, pack);
 
-    expect(await getLinkStatusAt('2027-02-07T11:59Z', pack)).toBe(200);
-    expect(await getLinkStatusAt('2027-02-07T12:01Z', pack)).toBe(404);
+    expect(await getPackStateAt('2027-02-07T11:59Z', user, pack)).toBe('sealed');
+    expect(await getPackStateAt('2027-02-07T12:01Z', user, pack)).toBe('expired');
   });
 
   test('the checkout page asks for the payment before the grace ends', async () => {
@@ -214,7 +217,7 @@ describe('payment grace', () => {
 
     await orderArchival(user, await createSealedPack(user), 1);
 
-    expect(await getLinkStatusAt('2027-01-25', pack)).toBe(404);
+    expect(await getPackStateAt('2027-01-25', user, pack)).toBe('expired');
   });
 
   test('a pending plan does not keep a pack that it would not extend', async () => {
@@ -224,7 +227,7 @@ describe('payment grace', () => {
 
     await orderPlan(user, 'personal');
 
-    expect(await getLinkStatusAt('2027-07-11', pack)).toBe(404);
+    expect(await getPackStateAt('2027-07-11', user, pack)).toBe('expired');
   });
 
   test('a cancelled checkout keeps no pack', async () => {
@@ -233,7 +236,7 @@ describe('payment grace', () => {
 
     await user.request('DELETE', `/checkouts/${checkout.id}`);
 
-    expect(await getLinkStatusAt('2027-01-25', pack)).toBe(404);
+    expect(await getPackStateAt('2027-01-25', user, pack)).toBe('expired');
   });
 
   test('changing the order during the grace keeps the pack', async () => {
@@ -243,7 +246,7 @@ describe('payment grace', () => {
 
     await orderArchival(user, pack, 3);
 
-    expect(await getLinkStatusAt('2027-01-27', pack)).toBe(200);
+    expect(await getPackStateAt('2027-01-27', user, pack)).toBe('sealed');
   });
 
   test('archival paid during the grace counts from the payment', async () => {

@@ -7,6 +7,7 @@ import {
   getAccount,
   getExpiryDate,
   getLinkStatus,
+  getPackSummary,
   orderArchival,
   orderPlan,
   reportPayment,
@@ -292,16 +293,18 @@ describe('pack dates', () => {
 describe('archival', () => {
   async function createFreePack(date = '2027-01-10') {
     const user = await createUserAt(`${date}T12:00Z`);
-    return { user, pack: await createSealedPack(user) };
+    const [pack] = await insertPackRows(user, 1);
+    return { user, pack };
   }
 
   test('3 years on a Free pack sealed today give expires_at plus 3 years', async () => {
-    const { user, pack } = await createFreePack();
+    const user = await createUserAt('2027-01-10T12:00Z');
+    const pack = await createSealedPack(user);
 
     await orderArchival(user, pack, 3);
 
-    const { body } = await user.request('GET', `/packs/${pack.id}`);
-    expect(body.archival_until).toBe(pack.seal.expires_at.replace('2027-01-24', '2030-01-24'));
+    const { archival_until } = await getPackSummary(user, pack);
+    expect(archival_until).toBe(pack.seal.expires_at.replace('2027-01-24', '2030-01-24'));
   });
 
   test('a year from 29 February ends on 28 February', async () => {
@@ -327,8 +330,8 @@ describe('archival', () => {
 
     await orderArchival(user, pack, years);
 
-    const { body } = await user.request('GET', `/packs/${pack.id}`);
-    expect(body.archival_until).toBe(quotes.find((quote) => quote.years === years).archival_until);
+    const { archival_until } = await getPackSummary(user, pack);
+    expect(archival_until).toBe(quotes.find((quote) => quote.years === years).archival_until);
   });
 
   test('a refund takes back its own years', async () => {
@@ -347,7 +350,7 @@ describe('archival', () => {
 
     await reportPayment(server, 'refunded', await orderArchival(user, pack, 9));
 
-    expect((await user.request('GET', `/packs/${pack.id}`)).body.archival_until).toBeNull();
+    expect((await getPackSummary(user, pack)).archival_until).toBeNull();
   });
 
   test('an upgrade does not use up archival years', async () => {

@@ -179,4 +179,19 @@ describe('reminders', () => {
     expect(mail.text.match(/^Download: /gm)).toHaveLength(100);
     expect(mail.text).toContain('3 more packs');
   });
+
+  test('the daily run queues a reminder for more accounts than fit in one batch', async () => {
+    server.clock.set('2030-01-10T12:00Z');
+    const users = await Promise.all(Array.from({ length: 501 }, () => createUser(server)));
+    await Promise.all(users.map((user) => insertPackRows(user, 1)));
+    server.clock.set('2030-01-17');
+
+    await reminderScanJob.run(server.dependencies);
+
+    const jobKeys = users.map((user) => `reminder:${user.id}`);
+    const { rows } = await sql`select id from graphile_worker.jobs where key = any(${jobKeys})`.execute(
+      server.database,
+    );
+    expect(rows).toHaveLength(501);
+  });
 });

@@ -25,10 +25,14 @@ export async function getAccount(user) {
   return getSuccessBody(await user.request('GET', '/me'));
 }
 
+export async function getPackSummary(user, pack) {
+  const { packs } = getSuccessBody(await user.request('GET', '/packs'));
+  return packs.find(({ id }) => id === pack.id);
+}
+
 /** The UTC date of the pack's `available_until`. */
 export async function getExpiryDate(user, pack) {
-  const { packs } = getSuccessBody(await user.request('GET', '/packs'));
-  return packs.find(({ id }) => id === pack.id).available_until.slice(0, 10);
+  return (await getPackSummary(user, pack)).available_until.slice(0, 10);
 }
 
 export async function getLinkStatus(server, pack) {

@@ -1,11 +1,12 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
-import { enqueueJob, type Job } from '../../jobs/job';
+import type { Job } from '../../jobs/job';
 import { composeReminder } from './compose-reminder';
 import { isReminderDue } from './is-reminder-due';
 import { selectLivePacks } from './live-packs';
 
 const BATCH_SIZE = 500;
+const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 /** After sign-in codes and previews, which someone is waiting for. */
 const REMINDER_PRIORITY = 10;
 
@@ -53,17 +54,19 @@ export const reminderJob: Job<{ user_id: string }> = {
   },
 };
 
-async function listDueUserIds(database: Database, now: Date, afterId: string | undefined): Promise<string[]> {
+async function listDueUserIds(database: Database, now: Date, afterId = NIL_UUID): Promise<string[]> {
   const users = await database
     .selectFrom('users')
     .select('id')
-    .$if(afterId !== undefined, (query) => query.where('id', '>', afterId!))
+    .where('id', '>', afterId)
     .where((eb) =>
       eb.exists(
         eb
           .selectFrom('packs')
           .select('packs.id')
           .whereRef('packs.user_id', '=', 'users.id')
+          // PostgreSQL does not infer this bound, and a merge join would rescan the earlier batches' packs.
+          .where('packs.user_id', '>', afterId)
           .where('packs.state', '=', 'sealed')
           .where('packs.available_until', '>', now)
           .where(isReminderDue(now, eb.ref('users.reminded_at'))),
@@ -75,6 +78,19 @@ async function listDueUserIds(database: Database, now: Date, afterId: string | u
   return users.map((user) => user.id);
 }
 
+/** One statement for the batch, where `enqueueJob` would take one for each account. */
+async function enqueueReminders(database: Database, userIds: string[]): Promise<void> {
+  const jobSpecs = userIds.map((user_id) => ({
+    identifier: reminderJob.name,
+    payload: { user_id },
+    job_key: `reminder:${user_id}`,
+    priority: REMINDER_PRIORITY,
+  }));
+  await sql`select 1 from graphile_worker.add_jobs(
+    array(select json_populate_recordset(null::graphile_worker.job_spec, ${JSON.stringify(jobSpecs)}::json))
+  )`.execute(database);
+}
+
 export const reminderScanJob: Job = {
   name: 'queue_reminders',
   schedule: '30 0 * * *',
@@ -83,12 +99,7 @@ export const reminderScanJob: Job = {
     let userIds: string[] = [];
     do {
       userIds = await listDueUserIds(database, now, userIds.at(-1));
-      await database.transaction().execute(async (transaction) => {
-        for (const user_id of userIds) {
-          const options = { jobKey: `reminder:${user_id}`, priority: REMINDER_PRIORITY };
-          await enqueueJob(transaction, reminderJob, { user_id }, options);
-        }
-      });
+      await enqueueReminders(database, userIds);
     } while (userIds.length === BATCH_SIZE);
   },
 };
