@@ -31,6 +31,8 @@ export async function startMetro(target: MetroTarget, apiUrl: string): Promise<M
       ...process.env,
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
+      // A browser needs neither the desktop debugger that Expo would download nor its mDNS announcements.
+      EXPO_UNSTABLE_HEADLESS: target === 'browser' ? '1' : '0',
       BROWSER: 'none',
       ANDROID_DISTRIBUTION: 'direct',
       EXPO_PUBLIC_API_URL: apiUrl,
