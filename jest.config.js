@@ -35,7 +35,12 @@ export default {
   transform: {
     '\\.(mjs|[jt]sx?)$': [
       'babel-jest',
-      { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'jest', platform: 'android' } },
+      {
+        // Reanimated is mocked, so its slow Babel plugin is not needed.
+        presets: [['babel-preset-expo', { worklets: false, reanimated: false }]],
+        // `engine` selects the transforms of the phone's bundle.
+        caller: { name: 'metro', bundler: 'jest', platform: 'android', engine: 'hermes' },
+      },
     ],
   },
   transformIgnorePatterns: [`/node_modules/(?!${transformedPackages.join('|')})`],

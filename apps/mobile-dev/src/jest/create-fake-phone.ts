@@ -6,20 +6,22 @@ import { createPhoneState } from '../fakes/phone-state';
 import type { Sensor } from '../fakes/sensor';
 import { openWasmSqlite } from '../fakes/wasm-sqlite';
 
-const PHOTO_SIZE = { width: 24, height: 32 };
+// Tiny, because no test looks at a photo and the server decodes each one for its previews.
+const GRAY_JPEG = encode({ width: 24, height: 32, data: new Uint8Array(24 * 32 * 4).fill(128) }).data;
+// The marker and the length of a JPEG comment segment with 16 bytes of content.
+const COMMENT_HEADER = [0xff, 0xfe, 0, 18];
 
-// Tiny noise photos: no test looks at them, and the server decodes each one for its previews.
-const noiseSensor: Sensor = {
+const testSensor: Sensor = {
   Viewfinder: () => null,
   async readPhoto() {
-    const data = crypto.getRandomValues(new Uint8Array(PHOTO_SIZE.width * PHOTO_SIZE.height * 4));
-    return new Uint8Array(encode({ ...PHOTO_SIZE, data }).data);
+    const comment = [...COMMENT_HEADER, ...crypto.getRandomValues(new Uint8Array(16))];
+    return new Uint8Array([...GRAY_JPEG.subarray(0, 2), ...comment, ...GRAY_JPEG.subarray(2)]);
   },
   readVideo: async () => new Uint8Array(readFileSync(join(__dirname, '../../assets/room.mp4'))),
-  readVideoFrame: () => noiseSensor.readPhoto(),
+  readVideoFrame: () => testSensor.readPhoto(),
 };
 
 /** A new phone for one test. */
 export async function createFakePhone(): Promise<FakePhone> {
-  return new FakePhone(createPhoneState(), await openWasmSqlite(), noiseSensor);
+  return new FakePhone(createPhoneState(), await openWasmSqlite(), testSensor);
 }

@@ -16,7 +16,7 @@
   background: var(--background);
   color: var(--text);
   font:
-    14px/1.4 'IBM Plex Sans',
+    14px/1.4 IBMPlexSans_400Regular,
     system-ui,
     sans-serif;
 }
@@ -68,7 +68,7 @@
   margin: 0;
   color: var(--text-muted);
   font:
-    500 12px 'IBM Plex Mono',
+    500 12px IBMPlexMono_500Medium,
     monospace;
   letter-spacing: 0.6px;
   text-transform: uppercase;

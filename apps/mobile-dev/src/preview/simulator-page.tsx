@@ -1,3 +1,6 @@
+import { IBMPlexMono_500Medium } from '@expo-google-fonts/ibm-plex-mono/500Medium';
+import { IBMPlexSans_400Regular } from '@expo-google-fonts/ibm-plex-sans/400Regular';
+import { useFonts } from 'expo-font';
 import { clear } from 'idb-keyval';
 import { type ReactElement, useState } from 'react';
 import './simulator-page.css';
@@ -33,6 +36,7 @@ const SWITCHES: Switch[] = [
 export function SimulatorPage(): ReactElement {
   const [settings, setSettings] = useState(loadSimulatorSettings);
   const [startCount, setStartCount] = useState(0);
+  useFonts({ IBMPlexSans_400Regular, IBMPlexMono_500Medium });
 
   function changeSettings(nextSettings: SimulatorSettings): void {
     saveSimulatorSettings(nextSettings);
