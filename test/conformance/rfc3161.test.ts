@@ -45,8 +45,9 @@ describe.each(samples)('$response', (sample) => {
     const token = Buffer.from(input.token, 'base64');
     token[token.length - 1] ^= 1;
 
-    expect(await verifyTimestampToken({ ...input, token: token.toString('base64') })).toMatchObject({
+    expect(await verifyTimestampToken({ ...input, token: token.toString('base64') })).toEqual({
       isValid: false,
+      reason: 'signature is invalid',
     });
   });
 });

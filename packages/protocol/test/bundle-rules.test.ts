@@ -68,8 +68,12 @@ test('refuses a collection from which one pack.json was removed', () => {
 });
 
 test.each([
-  ['entry count', listPaths(10_001, 'note.txt')],
+  ['entry count', listPaths(4001, 'note.txt')],
   ['pack count', listPaths(101, 'pack.json')],
+  [
+    'media file count of pack.json',
+    ['pack.json', ...listPaths(1001, 'a.jpg').map((path) => `media/${path}`)],
+  ],
   ['path length', ['a'.repeat(1025)]],
 ])('limits the %s', (limitName, paths) => {
   expect(() => groupPaths(paths)).toThrow(`${limitName} exceeds the limit`);

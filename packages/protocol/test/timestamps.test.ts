@@ -73,7 +73,9 @@ test.each([
 ])('rejects a token that embeds its own root when %s is listed', async (_name, rootCertificates) => {
   const input = issueToken({ extraCertificates: [createSimulatedTimestampAuthority().rootCertificate] });
 
-  expect(await verifyTimestampToken({ ...input, rootCertificates })).toMatchObject({ isValid: false });
+  expect((await verifyTimestampToken({ ...input, rootCertificates })).reason).toContain(
+    'No valid certificate paths',
+  );
 });
 
 test('stops at certificates that sign each other', async () => {
@@ -95,11 +97,19 @@ test('rejects a token with a changed signature', async () => {
   });
 });
 
+test('rejects a token with thousands of ASN.1 elements', async () => {
+  const token = encodeBase64(decodeHex(`30821770${'0500'.repeat(3000)}`));
+
+  const outcome = await verifyTimestampToken({ token, data, rootCertificates: [] });
+
+  expect(outcome.reason).toMatch(/^token is not one ASN.1 value: .*node/i);
+});
+
 test('rejects a token with a changed time', async () => {
   const input = issueToken();
   const token = btoa(atob(input.token).replace('20200105170502Z', '20190105170502Z'));
 
-  expect(await verifyTimestampToken({ ...input, token })).toMatchObject({ isValid: false });
+  expect((await verifyTimestampToken({ ...input, token })).reason).toContain('Message digest');
 });
 
 test('a token for another seal lowers the verdict and is not reported as a time', async () => {

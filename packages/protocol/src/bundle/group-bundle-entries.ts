@@ -7,6 +7,7 @@ import {
   MAX_MEDIA_BYTES,
 } from '../limits';
 import { ProtocolError } from '../protocol-error';
+import { MAX_CAPTURE_COUNT } from '../schemas/manifest';
 import { assertUniquePaths, isFileManagerArtifact, normalizePath } from './bundle-paths';
 
 const PACK_FILE_NAME = 'pack.json';
@@ -66,6 +67,7 @@ function assertSizes(packs: BundledPack<BundleEntry>[]): void {
     documentBytes += packEntry.bytes;
     assertWithinLimit(`byte count of ${packEntry.path}`, packEntry.bytes, MAX_DOCUMENT_BYTES);
     assertWithinLimit(`byte count of all ${PACK_FILE_NAME} files`, documentBytes, MAX_BUNDLE_DOCUMENT_BYTES);
+    assertWithinLimit(`media file count of ${packEntry.path}`, mediaEntries.size, MAX_CAPTURE_COUNT);
     for (const { path, bytes } of mediaEntries.values()) {
       assertWithinLimit(`byte count of ${path}`, bytes, MAX_MEDIA_BYTES);
     }

@@ -1,5 +1,6 @@
 // This entry point of zip.js embeds no codec and no worker: it inflates with the runtime's DecompressionStream.
 import {
+  configure,
   type FileEntry,
   type Reader,
   WARNING_DUPLICATE_FILENAME,
@@ -10,7 +11,10 @@ import { assertWithinLimit, getMaxInflatedBytes, MAX_BUNDLE_ENTRY_COUNT } from '
 import { getErrorMessage, ProtocolError } from '../protocol-error';
 import type { BundleEntry } from './group-bundle-entries';
 
-export type ZipSource = Reader<unknown>;
+/** Inflating in the default 256 KiB chunks takes more time and more memory. */
+const CHUNK_BYTES = 64 * 1024;
+
+type ZipSource = Reader<unknown>;
 
 export interface ZipEntry extends BundleEntry {
   /** Streams the content. Rejects with `invalid_zip` unless it has exactly `bytes` bytes. */
@@ -21,13 +25,13 @@ export interface ZipEntry extends BundleEntry {
 
 /** Lists the files of a zip. Pass them to `groupBundleEntries`, which checks their paths, before reading any. */
 export function readZipEntries(source: ZipSource): Promise<ZipEntry[]> {
+  configure({ chunkSize: CHUNK_BYTES, useWebWorkers: false });
   return translateZipErrors(async () => {
     // `strict` refuses a zip that another tool could unpack to other files than the ones verified here. CRC-32 is
     // left unchecked, so that a changed photo is reported by name instead of making the whole zip unreadable.
     const reader = new ZipReader(source, {
       strictness: 'strict',
       filenameValidation: 'tolerant',
-      useWebWorkers: false,
     });
     const entries = await listFileEntries(reader, source.size);
     // This option makes zip.js compare the local header with the central directory, and skip the content.

@@ -7,7 +7,10 @@ export const TEXT_LIMITS = { title: 80, note: 500, caption: 200, capturerName: 8
 
 export const sha256Schema = z.string().regex(/^[0-9a-f]{64}$/, 'expected 64 lowercase hex characters');
 export const base64Schema = z.base64();
-export const timeSchema = z.iso.datetime({ precision: 3 });
+export const timeSchema = z.iso.datetime({
+  precision: 3,
+  error: 'expected a UTC time such as 2027-01-05T17:05:00.000Z',
+});
 
 export function countCodePoints(text: string): number {
   return Array.from(text).length;

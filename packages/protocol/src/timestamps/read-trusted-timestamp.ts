@@ -1,7 +1,13 @@
+import { fromBER } from 'asn1js';
 import { Certificate, checkCA, ContentInfo, type FindIssuerCallback, SignedData, TSTInfo } from 'pkijs';
 import { OIDS } from '../der/object-identifiers';
 import { decodeBase64 } from '../encoding/bytes';
-import { assertWithinLimit, MAX_TIMESTAMP_CERTIFICATE_COUNT, MAX_TIMESTAMP_TOKEN_BYTES } from '../limits';
+import {
+  assertWithinLimit,
+  MAX_TIMESTAMP_CERTIFICATE_COUNT,
+  MAX_TIMESTAMP_NODE_COUNT,
+  MAX_TIMESTAMP_TOKEN_BYTES,
+} from '../limits';
 import type { Timestamp } from '../verification/report';
 import { assertTimestampProfile } from './assert-timestamp-profile';
 import type { TimestampInput } from './verify-timestamp-token';
@@ -42,7 +48,10 @@ export async function readTrustedTimestamp({
 function readSignedData(token: string): SignedData {
   const der = decodeBase64(token);
   assertWithinLimit('token byte count', der.length, MAX_TIMESTAMP_TOKEN_BYTES);
-  const signedData = new SignedData({ schema: ContentInfo.fromBER(der).content });
+  const { offset, result } = fromBER(der, { maxNodes: MAX_TIMESTAMP_NODE_COUNT });
+  if (offset !== der.length)
+    throw new Error(`token is not one ASN.1 value: ${result.error || 'trailing bytes'}`);
+  const signedData = new SignedData({ schema: new ContentInfo({ schema: result }).content });
   assertWithinLimit(
     'certificate count',
     signedData.certificates?.length ?? 0,
