@@ -14,7 +14,7 @@ export type FileFields = Pick<CaptureRecord, 'sha256' | 'bytes' | 'duration_ms'>
 /** The part of a record that is known at the shutter press. */
 export type ShutterFields = ClockFields & LocationFields & { reference_sha256: string | null };
 
-export type SignedFile = FileFields & { device_sig: string; device_key_id: string };
+type SignedFile = FileFields & { device_sig: string; device_key_id: string };
 
 export interface StoredCapture {
   index: number;

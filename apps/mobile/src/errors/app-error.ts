@@ -1,7 +1,7 @@
 import type { ErrorCode } from '@photo-proof/api';
 import { DiskFullError } from '../ports/files';
 
-export type AppErrorCode =
+type AppErrorCode =
   | ErrorCode
   | 'aborted'
   | 'capture_failed'

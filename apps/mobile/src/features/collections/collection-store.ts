@@ -33,7 +33,7 @@ export interface CollectionOption {
 export type CollectionChoice = CollectionOption | { id: null; name: string };
 
 /** A pack that is sealed but was not added. `reason` is 'has_live_link' or the server's error code. */
-export interface CollectionNotice {
+interface CollectionNotice {
   packId: string;
   collectionName: string;
   reason: string;

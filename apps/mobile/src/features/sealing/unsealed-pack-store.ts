@@ -20,7 +20,7 @@ import type { ImageCache } from '../vault/image-cache';
 import { savePackCopy } from './save-pack-copy';
 import { UnsealedPack } from './unsealed-pack';
 
-export interface NewPack {
+interface NewPack {
   profile: Profile;
   title: string | null;
   note: string | null;

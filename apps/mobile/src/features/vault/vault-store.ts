@@ -52,11 +52,10 @@ interface Listing {
 export class VaultStore {
   filter = EMPTY_FILTER;
   listing: Listing | null = null;
-  isRefreshing = false;
   isLoadingMore = false;
   isStale = false;
   /** Fetches again as many pages as are shown, so that the list keeps its scroll position. */
-  readonly refresh = coalesceCalls(() => this.#runRequest('isRefreshing', () => this.#fetchShownPages()));
+  readonly refresh = coalesceCalls(() => this.#runRequest(() => this.#fetchShownPages()));
   readonly #context: UserContext;
   readonly #stores: Stores;
   readonly #runExclusively = pLimit(1);
@@ -67,7 +66,6 @@ export class VaultStore {
     makeObservable(this, {
       filter: observableStruct,
       listing: observableRef,
-      isRefreshing: observable,
       isLoadingMore: observable,
       isStale: observable,
       rows: computed,
@@ -124,10 +122,12 @@ export class VaultStore {
 
   async loadMore(): Promise<void> {
     if (!this.hasMore || this.isLoadingMore) return;
-    await this.#runRequest('isLoadingMore', async () => {
+    this.isLoadingMore = true;
+    await this.#runRequest(async () => {
       const listing = this.#currentListing;
       return listing?.end ? this.#fetchNextPage(listing) : this.listing;
     });
+    runInAction(() => (this.isLoadingMore = false));
   }
 
   /** Oldest first. */
@@ -162,11 +162,7 @@ export class VaultStore {
     };
   }
 
-  async #runRequest(
-    flag: 'isRefreshing' | 'isLoadingMore',
-    fetchListing: () => Promise<Listing | null>,
-  ): Promise<void> {
-    runInAction(() => (this[flag] = true));
+  async #runRequest(fetchListing: () => Promise<Listing | null>): Promise<void> {
     const slowResponseTimer = setTimeout(() => runInAction(() => (this.isStale = true)), SLOW_RESPONSE_MS);
     try {
       await this.#runExclusively(async () => {
@@ -181,7 +177,6 @@ export class VaultStore {
       reportError(this.#context.ports, 'list_packs', error);
     } finally {
       clearTimeout(slowResponseTimer);
-      runInAction(() => (this[flag] = false));
     }
   }
 }
