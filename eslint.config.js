@@ -54,9 +54,9 @@ export default defineConfig(
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
-  restrictImports(['{apps,packages}/*/dev/**', 'apps/mobile-dev/src/**'], [TEST_CODE]),
   restrictImports(['packages/*/src/**'], [...SOURCE_RESTRICTIONS, NODE_BUILT_INS]),
   restrictImports(['apps/*/src/**', 'apps/mobile/index.ts'], SOURCE_RESTRICTIONS),
+  restrictImports(['{apps,packages}/*/dev/**', 'apps/mobile-dev/src/**'], [TEST_CODE]),
   restrictImports(['apps/server/src/**'], [...SOURCE_RESTRICTIONS, ADAPTERS], ENTRY_POINTS),
   restrictImports(
     ['apps/mobile/src/**'],
