@@ -12,13 +12,13 @@ function createEntry({ isDisplayed = false } = {}) {
 }
 
 test('refuses an entry that is not displayed when it is full', () => {
-  const cache = createOriginalCache(20);
+  const cache = createOriginalCache(() => 20);
 
   expect([createEntry(), createEntry(), createEntry()].map(cache.admit)).toEqual([true, true, false]);
 });
 
 test('evicts the least recently used entry for a displayed one', () => {
-  const cache = createOriginalCache(20);
+  const cache = createOriginalCache(() => 20);
   const entries = [createEntry(), createEntry()];
   entries.forEach(cache.admit);
   cache.markUsed(entries[0]);
@@ -29,7 +29,7 @@ test('evicts the least recently used entry for a displayed one', () => {
 });
 
 test('keeps displayed entries beyond its capacity', () => {
-  const cache = createOriginalCache(10);
+  const cache = createOriginalCache(() => 10);
   const entries = [createEntry({ isDisplayed: true }), createEntry({ isDisplayed: true })];
 
   entries.forEach(cache.admit);

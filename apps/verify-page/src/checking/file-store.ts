@@ -6,8 +6,10 @@ import type { FileSource } from '../sources/report-source';
 import { createFileCheck, type FileCheck } from './file-check';
 import { createOriginalCache } from './original-cache';
 
-// Enough for the 25 photos of a typical Extended pack.
-const PHOTO_CACHE_BYTES = 110_000_000;
+// A photo on display takes about three times its size. A report that cannot keep all of its photos, as a
+// typical Extended pack can, therefore keeps little more than those on screen.
+const FULL_PHOTO_CACHE_BYTES = 128_000_000;
+const PARTIAL_PHOTO_CACHE_BYTES = 24_000_000;
 const MAX_IN_FLIGHT_BYTES = 400_000_000;
 
 /** The files of one report. It outlives a retry, which therefore reads only the files that failed. */
@@ -21,17 +23,26 @@ export interface FileStore {
 
 export function createFileStore(onVerdictStale: () => void): FileStore {
   const queue = new PQueue({ concurrency: 1, autoStart: false });
+  let totalPhotoBytes = 0;
   const caches = {
-    photo: createOriginalCache(PHOTO_CACHE_BYTES),
-    video: createOriginalCache(MAX_FILE_BYTES.video),
+    photo: createOriginalCache(() =>
+      totalPhotoBytes <= FULL_PHOTO_CACHE_BYTES ? FULL_PHOTO_CACHE_BYTES : PARTIAL_PHOTO_CACHE_BYTES,
+    ),
+    video: createOriginalCache(() => MAX_FILE_BYTES.video),
   };
   const files = new Map<string, FileCheck>();
 
   function getFileCheck(source: FileSource, kind: CaptureKind): FileCheck {
-    const file =
-      files.get(source.id) ??
-      createFileCheck(source, { mime: MIME_BY_KIND[kind], queue, cache: caches[kind], onVerdictStale });
+    const knownFile = files.get(source.id);
+    if (knownFile) return knownFile;
+    const file = createFileCheck(source, {
+      mime: MIME_BY_KIND[kind],
+      queue,
+      cache: caches[kind],
+      onVerdictStale,
+    });
     files.set(source.id, file);
+    if (kind === 'photo') totalPhotoBytes += source.bytes;
     return file;
   }
 

@@ -13,11 +13,11 @@ export interface OriginalCache {
 }
 
 /** Decides which originals stay in memory after they have been hashed. */
-export function createOriginalCache(capacityBytes: number): OriginalCache {
+export function createOriginalCache(getCapacityBytes: () => number): OriginalCache {
   const entries = new Set<CacheEntry>();
 
   function hasSpaceFor(entry: CacheEntry): boolean {
-    return [...entries].reduce((sum, { bytes }) => sum + bytes, entry.bytes) <= capacityBytes;
+    return [...entries].reduce((sum, { bytes }) => sum + bytes, entry.bytes) <= getCapacityBytes();
   }
 
   function admit(entry: CacheEntry): boolean {

@@ -50,13 +50,16 @@ export function startVerification({ loadSource, needsConsent }: VerificationOpti
   }
 
   async function loadPacks(): Promise<void> {
-    const source = await loadSource();
+    // An unsupported browser still shows the previews, so this error is thrown only after `packs` is set.
+    const cryptoSupport = assertCryptoSupport();
+    const [source] = await Promise.all([loadSource(), Promise.allSettled([cryptoSupport])]);
     collection.value = source.collection;
     packs.value = createChecks(source.initialPacks);
     if (packs.value.length === 0) throw new PageError('empty_collection', 'the source has no packs');
-    await assertCryptoSupport();
+    await cryptoSupport;
     for (const check of packs.value) void readFiles(check);
-    packs.value = [...packs.value, ...createChecks(await source.loadRemainingPacks())];
+    const remainingChecks = createChecks(await source.loadRemainingPacks());
+    if (remainingChecks.length > 0) packs.value = [...packs.value, ...remainingChecks];
     fileStore.raiseConcurrency();
   }
 

@@ -3,7 +3,7 @@ import type { VerifiedPack } from '@photo-proof/protocol/presentation';
 import { collectDigests, readFiles, type PackCheck } from './pack-check';
 
 // Showing a result decodes its photo, which would slow down a run that is about to end anyway.
-const INTERIM_RESULTS_DELAY_MS = 2000;
+const INTERIM_RESULTS_DELAY_MS = 5000;
 
 interface PackRun {
   check: PackCheck;

@@ -22,12 +22,14 @@ export function CaptureCard({ capture, sequence, previewSize }: CaptureCardProps
   const isOnScreen = useIsOnScreen(frameRef);
   const { kind, duration_ms } = capture.record;
   // Scrolling past a video is no reason to download it again.
-  const display = useCaptureDisplay(capture, isOnScreen && kind === 'photo');
+  const display = useCaptureDisplay(capture, isOnScreen === true && kind === 'photo');
   return (
     <figure class={`card ${display.status}`}>
       <div class={`frame ${kind}`} ref={frameRef}>
         {kind === 'photo' ? (
-          <Photo capture={capture} display={display} previewSize={previewSize} isOnScreen={isOnScreen} />
+          isOnScreen !== null && (
+            <Photo capture={capture} display={display} previewSize={previewSize} isOnScreen={isOnScreen} />
+          )
         ) : (
           <>
             {/* Safari draws a first frame only when the URL has a start time. */}

@@ -27,6 +27,7 @@ export function Photo({ capture, display, previewSize, isOnScreen }: PhotoProps)
   }
 
   // A lazy image that only print displays costs no request until the page is printed.
+  // One on screen must be eager, or Chromium discards the document's preload of it.
   const isPreviewOnScreen = isOnScreen && display.isPreviewShown;
   const hasPreview = link && (isPreviewOnScreen || !originalUrl);
   return (
@@ -35,7 +36,7 @@ export function Photo({ capture, display, previewSize, isOnScreen }: PhotoProps)
       {hasPreview && !hasPreviewFailed && (
         <span class={isPreviewOnScreen ? 'preview' : 'preview print-only'}>
           <img
-            loading={isOnScreen ? 'eager' : 'lazy'}
+            loading={isPreviewOnScreen ? 'eager' : 'lazy'}
             src={getPreviewUrl(link, record, previewSize)}
             alt={`Unchecked preview of ${label}`}
             onError={() => setHasPreviewFailed(true)}

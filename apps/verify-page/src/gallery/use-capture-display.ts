@@ -14,7 +14,7 @@ export interface CaptureDisplay {
   setLoadState: (loadState: LoadState) => void;
 }
 
-interface LoadedOriginal {
+interface DisplayedOriginal {
   original: Original;
   url: string;
   loadState: LoadState;
@@ -25,27 +25,29 @@ export function useCaptureDisplay(capture: CaptureCheck, needsOriginal: boolean)
   const { file } = capture;
   const result = capture.status.value;
   const original = result === 'checking' ? null : file?.original.value;
-  const [loaded, setLoaded] = useState<LoadedOriginal | null>(null);
+  const [initialOriginal] = useState(original);
+  const [displayed, setDisplayed] = useState<DisplayedOriginal | null>(null);
 
   useEffect(() => (needsOriginal ? file?.retainOriginal() : undefined), [file, needsOriginal]);
   // `getUrl` copies the file, so it runs in a task of its own, after the verdict has been painted.
   useEffect(() => {
     const timeout = setTimeout(() =>
-      setLoaded(original ? { original, url: original.getUrl(), loadState: 'loading' } : null),
+      setDisplayed(original ? { original, url: original.getUrl(), loadState: 'loading' } : null),
     );
     return () => clearTimeout(timeout);
   }, [original]);
 
-  const current = loaded?.original === original ? loaded : null;
+  const current = displayed?.original === original ? displayed : null;
   const loadState = current?.loadState ?? 'loading';
-  const isAwaitingOriginal = result === 'unchanged' && needsOriginal && loadState === 'loading';
-  const awaitingStatus = file?.hasReadFailed.value ? 'not_supplied' : 'checking';
-  const status = isAwaitingOriginal ? awaitingStatus : result;
+  const wasInMemoryOnMount = Boolean(original) && original === initialOriginal;
+  const isPreviewShown =
+    loadState === 'loading' && !wasInMemoryOnMount && (needsOriginal || result !== 'unchanged');
+  const previewStatus = file?.hasReadFailed.value ? 'not_supplied' : 'checking';
   return {
-    status,
+    status: isPreviewShown && result === 'unchanged' ? previewStatus : result,
     originalUrl: current?.url ?? null,
     loadState,
-    isPreviewShown: loadState === 'loading' && status !== 'unchanged',
-    setLoadState: (nextState) => setLoaded((latest) => latest && { ...latest, loadState: nextState }),
+    isPreviewShown,
+    setLoadState: (nextState) => setDisplayed((latest) => latest && { ...latest, loadState: nextState }),
   };
 }

@@ -1,10 +1,10 @@
 import type { RefObject } from 'preact';
-import { useEffect, useState } from 'preact/hooks';
+import { useLayoutEffect, useState } from 'preact/hooks';
 
-/** True from shortly before the element scrolls into view. */
-export function useIsOnScreen(ref: RefObject<Element | null>): boolean {
-  const [isOnScreen, setIsOnScreen] = useState(false);
-  useEffect(() => {
+/** True from shortly before the element scrolls into view. Null until the first layout. */
+export function useIsOnScreen(ref: RefObject<Element | null>): boolean | null {
+  const [isOnScreen, setIsOnScreen] = useState<boolean | null>(null);
+  useLayoutEffect(() => {
     const observer = new IntersectionObserver(
       (entries) => setIsOnScreen(entries.at(-1)?.isIntersecting ?? false),
       {

@@ -1,18 +1,19 @@
 import type { Bytes } from '@photo-proof/protocol';
 import type { RemoteFile } from './hash-messages';
+import { readBody } from './read-body';
 
 const IDLE_TIMEOUT_MS = 30_000;
 const PROGRESS_INTERVAL_MS = 250;
 
 interface DownloadOptions {
-  allocateBytes: (length: number) => Bytes;
+  allocateBuffer: (minByteLength: number) => ArrayBuffer;
   onProgress: (receivedBytes: number) => void;
 }
 
 /** Rejects unless the whole file arrived: the hash of anything else would report a false change. */
 export async function downloadFile(
   file: RemoteFile,
-  { allocateBytes, onProgress }: DownloadOptions,
+  { allocateBuffer, onProgress }: DownloadOptions,
 ): Promise<Bytes> {
   const controller = new AbortController();
   let receivedBytes = 0;
@@ -33,15 +34,13 @@ export async function downloadFile(
     ) {
       throw new Error(`response with status ${response.status} is not a media file`);
     }
-    const content = allocateBytes(getBodyLength(response.headers) ?? file.sealedBytes);
-    const reader = response.body.getReader();
-    for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
-      content.set(chunk.value, receivedBytes);
-      receivedBytes += chunk.value.length;
+    const expectedBytes = getBodyLength(response.headers) ?? file.sealedBytes;
+    const content = await readBody(response.body, allocateBuffer(expectedBytes + 1), (byteCount) => {
+      receivedBytes = byteCount;
       idleMs = 0;
-    }
-    if (receivedBytes !== content.length) {
-      throw new Error(`received ${receivedBytes} bytes, expected ${content.length}`);
+    });
+    if (content.length !== expectedBytes) {
+      throw new Error(`received ${content.length} bytes, expected ${expectedBytes}`);
     }
     return content;
   } catch (error) {

@@ -2,13 +2,8 @@ import { encodeHex, type Bytes } from '@photo-proof/protocol/signing';
 import { downloadFile } from './download-file';
 import type { HashMessage, HashRequest, HashResult } from './hash-messages';
 
-let scratchBytes = new Uint8Array(0);
-
-/** Files whose content is not returned share one buffer, so that memory does not grow with their number. */
-function allocateScratchBytes(length: number): Bytes {
-  if (scratchBytes.length < length) scratchBytes = new Uint8Array(length);
-  return scratchBytes.subarray(0, length);
-}
+// Files whose content is not returned share one buffer, so that memory does not grow with their number.
+let spareBuffer = new ArrayBuffer(0);
 
 function sendMessage(message: HashMessage, transfer: Transferable[] = []): void {
   postMessage(message, { transfer });
@@ -18,7 +13,10 @@ async function readInput({ input, isContentNeeded }: HashRequest): Promise<Bytes
   if (input instanceof Uint8Array) return input;
   if (input instanceof Blob) return new Uint8Array(await input.arrayBuffer());
   return downloadFile(input, {
-    allocateBytes: isContentNeeded ? (length) => new Uint8Array(length) : allocateScratchBytes,
+    allocateBuffer: (minByteLength) =>
+      isContentNeeded || spareBuffer.byteLength < minByteLength
+        ? new ArrayBuffer(minByteLength)
+        : spareBuffer,
     onProgress: (receivedBytes) => sendMessage({ type: 'progress', receivedBytes }),
   });
 }
@@ -26,6 +24,7 @@ async function readInput({ input, isContentNeeded }: HashRequest): Promise<Bytes
 async function hashInput(request: HashRequest): Promise<HashResult> {
   const content = await readInput(request);
   const sha256 = encodeHex(new Uint8Array(await crypto.subtle.digest('SHA-256', content)));
+  if (!request.isContentNeeded) spareBuffer = content.buffer;
   return { digest: { bytes: content.length, sha256 }, content: request.isContentNeeded ? content : null };
 }
 

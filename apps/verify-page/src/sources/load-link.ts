@@ -39,14 +39,18 @@ function createFileSource(link: LinkedPack, record: CaptureRecord): FileSource {
   };
 }
 
+/** The document preloads this image. Requesting it here would use up the preload, so this only observes. */
 async function waitForFirstPreview({ pack, link }: PackSource): Promise<void> {
   const record = pack.captures.find((capture) => capture?.kind === 'photo');
   if (!record || !link) return;
-  await new Promise((resolve) => {
-    const image = new Image();
-    image.onload = resolve;
-    image.onerror = resolve;
-    image.src = getPreviewUrl(link, record, 'previews');
+  const { href } = new URL(getPreviewUrl(link, record, 'previews'), location.href);
+  if (performance.getEntriesByName(href).length > 0) return;
+
+  let observer: PerformanceObserver | undefined;
+  await new Promise<void>((resolve) => {
+    observer = new PerformanceObserver((entries) => entries.getEntriesByName(href).length > 0 && resolve());
+    observer.observe({ type: 'resource' });
     setTimeout(resolve, FIRST_PREVIEW_TIMEOUT_MS);
   });
+  observer?.disconnect();
 }

@@ -16,7 +16,7 @@ export function VideoPlayer({
   display,
 }: VideoPlayerProps): JSX.Element | null {
   const playbackRef = useRef({ currentTime: 0, paused: true });
-  const url = display.originalUrl ?? (link && getMediaUrl(link, record));
+  const url = display.originalUrl ?? (link && display.isPreviewShown ? getMediaUrl(link, record) : null);
   if (display.loadState === 'undecodable') {
     return <Placeholder text="This browser cannot play this video. Open the original in a video player." />;
   }
