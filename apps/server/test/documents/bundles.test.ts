@@ -118,6 +118,7 @@ describe('streamZip', () => {
       },
     }));
     const [{ body }] = await Promise.all([streamZip(entries, new Date()), once(source, 'resume')]);
+    onTestFinished(() => body.destroy());
     return { body, source, openedPaths };
   }
 
@@ -131,6 +132,15 @@ describe('streamZip', () => {
     await once(body.destroy(), 'close');
 
     expect(source.destroyed).toBe(true);
+  });
+
+  test('refuses a download while 100 others are open, and accepts one when they end', async () => {
+    const downloads = await Promise.all(Array.from({ length: 100 }, () => streamZip([], new Date())));
+
+    await expect(streamZip([], new Date())).rejects.toMatchObject({ code: 'service_unavailable' });
+    await Promise.all(downloads.map(({ body }) => once(body.destroy(), 'close')));
+
+    expect((await startZip()).openedPaths).toEqual(['first']);
   });
 
   test('fails the download when a file cannot be read to its end', async () => {

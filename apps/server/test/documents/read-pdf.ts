@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-// Pinned: later releases bundle a PDF.js that needs Node 22.
+// Pinned: the PDF.js in current releases does not run on Node 20.
 import { extractImages, getDocumentProxy } from 'unpdf';
 
 async function readPage(document, pageNumber) {

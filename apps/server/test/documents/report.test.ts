@@ -321,7 +321,7 @@ describe('the report of a collection', () => {
 
     const { text } = await downloadReport(server, collection);
 
-    expect(text).toContain('1 pack of this collection is no longer available.');
+    expect(text).toContain('One pack of this collection is no longer available.');
     expect(text).not.toContain('Roof');
   });
 

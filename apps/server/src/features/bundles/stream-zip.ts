@@ -1,12 +1,19 @@
 import type { PassThrough, Readable } from 'node:stream';
 import { ZipFile } from 'yazl';
+import { createBusyError } from '../previews/bounded-queue';
 import type { Download } from './download';
+
+/** Each download holds an open file and a few chunks of it, for as long as its client takes. */
+const MAX_OPEN_ZIP_COUNT = 100;
+
+let openZipCount = 0;
 
 export type ZipEntry =
   { path: string; content: Buffer } | { path: string; byteCount: number; open(): Promise<Readable> };
 
 /** Streams a zip of stored entries. It opens one entry at a time, and closes it when the body is destroyed. */
-export function streamZip(entries: ZipEntry[], modifiedAt: Date): Promise<Omit<Download, 'fileName'>> {
+export async function streamZip(entries: ZipEntry[], modifiedAt: Date): Promise<Omit<Download, 'fileName'>> {
+  if (openZipCount >= MAX_OPEN_ZIP_COUNT) throw createBusyError('too many zips are being downloaded');
   const zipFile = new ZipFile();
   const body = zipFile.outputStream as PassThrough;
   let currentSource: Readable | undefined;
@@ -32,6 +39,8 @@ export function streamZip(entries: ZipEntry[], modifiedAt: Date): Promise<Omit<D
     });
   }
 
+  openZipCount++;
+  body.on('close', () => openZipCount--);
   return new Promise((resolve) => {
     // yazl passes the total size, which is known because nothing is compressed; its types omit the parameter.
     zipFile.end(undefined, (byteCount?: number) => resolve({ body, byteCount: byteCount! }));

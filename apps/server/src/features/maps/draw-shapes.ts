@@ -1,5 +1,5 @@
 import { COLORS } from '../typesetting/colors';
-import { areBoundsOverlapping, getCircleBounds, type Position } from './geodesy';
+import { areBoundsOverlapping, getCircleBounds, type Bounds, type Position } from './geodesy';
 import { MAP_COLORS } from './map-colors';
 import { loadMapData, type ShapeKind, type StoredShape } from './map-data';
 import { MAP_HEIGHT, MAP_WIDTH, type MapView } from './map-view';

@@ -51,7 +51,7 @@ export async function reducePhoto(
       if (!isWithinDecodingLimits(original, await image.metadata())) return null;
       const { data, info } = await image
         .autoOrient()
-        .resize(maxEdgePixels, maxEdgePixels, { fit: 'inside', withoutEnlargement: true })
+        .resize(maxEdgePixels, maxEdgePixels, { fit: 'inside', withoutEnlargement: true, kernel: 'cubic' })
         .jpeg({ quality, progressive: isProgressive })
         .timeout({ seconds: TIMEOUT_SECONDS })
         .toBuffer({ resolveWithObject: true });

@@ -21,7 +21,8 @@ export function describeContents({ captures }: Pack): string {
 }
 
 export function describeUnavailablePacks(count: number): string {
-  return `${formatCount(count, 'pack')} of this collection ${count === 1 ? 'is' : 'are'} no longer available`;
+  const subject = count === 1 ? 'One pack of this collection is' : `${count} packs of this collection are`;
+  return `${subject} no longer available`;
 }
 
 /** What ties a printed document to one `pack.json`. */

@@ -17,7 +17,7 @@ function listRecordStatements({ packs, collection }: CheckedShare): string[] {
   const exhibitCount = packs.flatMap(({ exhibits }) => exhibits).length;
   const redactedCount = packs.flatMap(({ pack }) => pack.captures).length - exhibitCount;
   return [
-    `This declaration concerns the ${formatCount(exhibitCount, 'electronic file')} that Schedule B identifies by exhibit number, size and SHA-256 hash value, and the ${formatCount(packs.length, 'sealed record')} (“pack”) that Schedule A describes. The pictures in the accompanying report.pdf are reduced copies of those files.`,
+    `This declaration concerns the ${formatCount(exhibitCount, 'electronic file')} that Schedule B identifies by exhibit number, size and SHA-256 hash value, and the ${formatCount(packs.length, 'sealed proof pack')} that Schedule A describes. The pictures in the accompanying report.pdf are reduced copies of those files.`,
     redactedCount > 0 &&
       `The owner withheld ${formatCount(redactedCount, 'other sealed capture')} from this set. [State the reason, if known.]`,
     collection &&

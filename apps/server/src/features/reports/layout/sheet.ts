@@ -1,5 +1,5 @@
 import PDFDocument from 'pdfkit';
-import type { Block, OptionalBlock } from './blocks';
+import type { OptionalBlock } from './blocks';
 
 export type Paper = 'letter' | 'a4';
 
