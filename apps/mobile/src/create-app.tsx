@@ -4,6 +4,7 @@ import { IBMPlexSans_600SemiBold } from '@expo-google-fonts/ibm-plex-sans/600Sem
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import type { ComponentType, ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -12,7 +13,7 @@ import { LaunchScreen } from './features/session/launch-screen';
 import { RootNavigator } from './navigation/root-navigator';
 import { ServicesContext } from './services-context';
 import { ConfirmationProvider } from './ui/confirmation';
-import { FONT_FAMILIES } from './ui/theme';
+import { FONT_FAMILIES, IsDarkContext } from './ui/theme';
 import { ToastProvider } from './ui/toast';
 
 const FONTS = {
@@ -24,17 +25,20 @@ const FONTS = {
 export function createApp(services: Services): ComponentType {
   return function App(): ReactNode {
     const [areFontsLoaded, fontError] = useFonts(FONTS);
+    const colorScheme = useColorScheme();
     return (
       <ServicesContext value={services}>
         <GestureHandlerRootView>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <KeyboardProvider>
               <StatusBar style="light" />
-              <ToastProvider>
-                <ConfirmationProvider>
-                  {areFontsLoaded || fontError ? <RootNavigator /> : <LaunchScreen />}
-                </ConfirmationProvider>
-              </ToastProvider>
+              <IsDarkContext value={colorScheme === 'dark'}>
+                <ToastProvider>
+                  <ConfirmationProvider>
+                    {areFontsLoaded || fontError ? <RootNavigator /> : <LaunchScreen />}
+                  </ConfirmationProvider>
+                </ToastProvider>
+              </IsDarkContext>
             </KeyboardProvider>
           </SafeAreaProvider>
         </GestureHandlerRootView>

@@ -1,6 +1,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useConfirmation } from '../ui/confirmation';
 
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+
 /** Asks before Back, in the header or Android's, leaves a screen with unsaved text. */
 export function useDiscardGuard(hasUnsavedText: boolean): void {
   const navigation = useNavigation();
@@ -8,7 +10,7 @@ export function useDiscardGuard(hasUnsavedText: boolean): void {
 
   usePreventRemove(hasUnsavedText, async ({ data: { action } }) => {
     const isAllowed =
-      action.type !== 'GO_BACK' ||
+      !BACK_ACTION_TYPES.includes(action.type) ||
       (await requestConfirmation({
         title: 'Discard what you typed?',
         confirmLabel: 'Discard',

@@ -25,7 +25,7 @@ import { SettingsScreen } from '../features/settings/settings-screen';
 import { SearchScreen } from '../features/vault/search-screen';
 import { VaultScreen } from '../features/vault/vault-screen';
 import { UserServicesContext, useServices } from '../services-context';
-import { AlwaysDarkContext, useColors } from '../ui/theme';
+import { IsDarkContext, useColors } from '../ui/theme';
 import type { RouteParameters } from './routes';
 
 const Stack = createNativeStackNavigator<RouteParameters>();
@@ -52,7 +52,11 @@ export const RootNavigator = observer(function RootNavigator(): ReactNode {
               <Stack.Screen name="NewPackLink" component={NewPackLinkScreen} />
               <Stack.Screen name="Archival" component={ArchivalScreen} />
               <Stack.Screen name="Collections" component={CollectionsScreen} />
-              <Stack.Screen name="Collection" component={CollectionScreen} />
+              <Stack.Screen
+                name="Collection"
+                component={CollectionScreen}
+                getId={({ params }) => params.collectionId}
+              />
               <Stack.Screen name="CollectionLinks" component={CollectionLinksScreen} />
               <Stack.Screen name="Plan" component={PlanScreen} />
               <Stack.Screen name="Settings" component={SettingsScreen} />
@@ -78,5 +82,5 @@ export const RootNavigator = observer(function RootNavigator(): ReactNode {
 });
 
 function renderDarkLayout({ children }: { children: ReactNode }): ReactElement {
-  return <AlwaysDarkContext value>{children}</AlwaysDarkContext>;
+  return <IsDarkContext value>{children}</IsDarkContext>;
 }

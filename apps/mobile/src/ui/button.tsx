@@ -30,6 +30,7 @@ export interface ButtonProps {
   /** Shows a spinner and ignores presses. */
   isBusy?: boolean;
   accessibilityLabel?: string;
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -41,6 +42,7 @@ export function Button({
   isDisabled,
   isBusy,
   accessibilityLabel = label,
+  maxFontSizeMultiplier,
   style,
 }: ButtonProps): ReactNode {
   const colors = useColors();
@@ -62,7 +64,12 @@ export function Button({
       ]}
     >
       {isBusy ? <ActivityIndicator color={colors[content]} /> : icon && <Icon name={icon} color={content} />}
-      <Text variant="strong" color={content} style={styles.label}>
+      <Text
+        variant="strong"
+        color={content}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Pressable>

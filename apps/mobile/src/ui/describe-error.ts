@@ -13,6 +13,8 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   invalid_code: 'That code is wrong or has expired. Check it, or send a new one.',
   invalid_google_token: "Google couldn't confirm this account. Try again, or use your e-mail.",
   device_key_unavailable: "This phone's signing key isn't ready. Connect to the internet and try again.",
+  device_key_replaced:
+    "This phone's signing key was replaced, so the captures from before that can't be sealed. Save a copy of them first.",
   storage_full: "This phone's storage is full. Free some space and try again.",
   integrity_unavailable: "Google Play hasn't vouched for this phone yet.",
   file_missing: 'A file of this pack is no longer on this phone.',

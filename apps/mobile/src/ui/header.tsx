@@ -10,11 +10,13 @@ interface HeaderProps {
   title: string;
   /** A small label above the title. */
   overline?: string;
+  /** Keeps the header's height constant. The middle of a long title is left out. */
+  isSingleLine?: boolean;
   /** Icon buttons at the trailing edge. */
   children?: ReactNode;
 }
 
-export function Header({ title, overline, children }: HeaderProps): ReactNode {
+export function Header({ title, overline, isSingleLine, children }: HeaderProps): ReactNode {
   const styles = useStyles();
   const navigation = useNavigation();
   return (
@@ -36,7 +38,8 @@ export function Header({ title, overline, children }: HeaderProps): ReactNode {
             role="heading"
             variant="title"
             color="onBand"
-            numberOfLines={2}
+            numberOfLines={isSingleLine ? 1 : 2}
+            ellipsizeMode={isSingleLine ? 'middle' : 'tail'}
             maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
           >
             {title}

@@ -5,7 +5,6 @@ export { default as bell } from 'lucide-react-native/icons/bell';
 export { default as calendar } from 'lucide-react-native/icons/calendar';
 export { default as camera } from 'lucide-react-native/icons/camera';
 export { default as check } from 'lucide-react-native/icons/check';
-export { default as chevronDown } from 'lucide-react-native/icons/chevron-down';
 export { default as chevronLeft } from 'lucide-react-native/icons/chevron-left';
 export { default as chevronRight } from 'lucide-react-native/icons/chevron-right';
 export { default as clock } from 'lucide-react-native/icons/clock';

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Spinner } from './spinner';
 
 export function LoadingState(): ReactNode {
-  return <Spinner aria-label="Loading" size="large" style={styles.spinner} />;
+  return <Spinner accessibilityLabel="Loading" size="large" style={styles.spinner} />;
 }
 
 const styles = StyleSheet.create({ spinner: { flexGrow: 1, padding: 48 } });

@@ -1,27 +1,17 @@
-import type { CaptureKind } from '@photo-proof/protocol/signing';
-import { Image } from 'expo-image';
-import { useRef, useState, type ReactNode } from 'react';
+import { memo, useRef, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { fitContainer, Gallery, type GalleryRefType, type Size } from 'react-native-zoom-toolkit';
+import { Gallery, type GalleryRefType, type Size } from 'react-native-zoom-toolkit';
 import { useServices } from '../services-context';
-import { EmptyState } from './empty-state';
 import { formatTwoDigits } from './format-quantities';
 import { IconButton } from './icon-button';
+import { MediaSlide, SlideContext, type MediaItem } from './media-slide';
 import { Text } from './text';
 import { createStylesHook } from './theme';
-
-export interface MediaItem {
-  kind: CaptureKind;
-  label: string;
-  /** For a photo, a reduced copy where there is one. */
-  uri: string | null;
-  /** Loaded only once the user zooms in. */
-  originalUri: string | null;
-}
 
 interface MediaViewerProps {
   items: MediaItem[];
   position: number;
+  /** Must be stable. */
   onPositionChange: (position: number) => void;
 }
 
@@ -32,6 +22,7 @@ export function MediaViewer({ items, position, onPositionChange }: MediaViewerPr
   const galleryRef = useRef<GalleryRefType>(null);
   const [frame, setFrame] = useState<Size<number>>({ width: 0, height: 0 });
   const [zoomedPosition, setZoomedPosition] = useState<number | null>(null);
+  const [initialPosition] = useState(position);
   const currentItem = items[position];
 
   function showPosition(nextPosition: number): void {
@@ -42,21 +33,15 @@ export function MediaViewer({ items, position, onPositionChange }: MediaViewerPr
   return (
     <>
       <View style={styles.frame} onLayout={(event) => setFrame(event.nativeEvent.layout)}>
-        <Gallery
-          ref={galleryRef}
-          data={items}
-          initialIndex={position}
-          windowSize={3}
-          onIndexChange={onPositionChange}
-          onZoomBegin={setZoomedPosition}
-          renderItem={(item, itemPosition) =>
-            item.kind === 'photo' ? (
-              <Photo item={item} frame={frame} isZoomed={itemPosition === zoomedPosition} />
-            ) : (
-              <View />
-            )
-          }
-        />
+        <SlideContext value={{ items, frame, zoomedPosition }}>
+          <Slides
+            galleryRef={galleryRef}
+            count={items.length}
+            initialIndex={initialPosition}
+            onIndexChange={onPositionChange}
+            onZoomBegin={setZoomedPosition}
+          />
+        </SlideContext>
         {/* Above the gallery, whose gesture layer would take the touches meant for the player's controls. */}
         {currentItem?.kind === 'video' && currentItem.originalUri !== null && (
           <VideoPlayer
@@ -74,7 +59,11 @@ export function MediaViewer({ items, position, onPositionChange }: MediaViewerPr
           isDisabled={position === 0}
           onPress={() => showPosition(position - 1)}
         />
-        <Text variant="mono" aria-live="polite" aria-label={`${position + 1} of ${items.length}`}>
+        <Text
+          variant="mono"
+          accessibilityLiveRegion="polite"
+          aria-label={`${position + 1} of ${items.length}`}
+        >
           {formatTwoDigits(position + 1)} / {formatTwoDigits(items.length)}
         </Text>
         <IconButton
@@ -88,49 +77,27 @@ export function MediaViewer({ items, position, onPositionChange }: MediaViewerPr
   );
 }
 
-function Photo({
-  item,
-  frame,
-  isZoomed,
-}: {
-  item: MediaItem;
-  frame: Size<number>;
-  isZoomed: boolean;
-}): ReactNode {
-  const [aspectRatio, setAspectRatio] = useState(3 / 4);
-  const [failedUri, setFailedUri] = useState<string | null>();
-  if (failedUri === item.uri) {
-    return (
-      <EmptyState
-        icon="offline"
-        title="Can't show this photo"
-        message="Check your connection and open it again."
-      />
-    );
-  }
-  return (
-    <View style={fitContainer(aspectRatio, frame)}>
-      <Image
-        source={item.uri}
-        accessibilityLabel={item.label}
-        contentFit="contain"
-        cachePolicy="memory"
-        onLoad={({ source }) => setAspectRatio(source.width / source.height)}
-        onError={() => setFailedUri(item.uri)}
-        style={StyleSheet.absoluteFill}
-      />
-      {isZoomed && (
-        <Image
-          source={item.originalUri}
-          contentFit="contain"
-          cachePolicy="none"
-          allowDownscaling={false}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
-    </View>
-  );
+interface SlidesProps {
+  galleryRef: Ref<GalleryRefType>;
+  count: number;
+  initialIndex: number;
+  onIndexChange: (position: number) => void;
+  onZoomBegin: (position: number) => void;
 }
+
+// `Gallery` resets its zoom whenever it renders, so whatever changes reaches the slides through a context.
+const Slides = memo(function Slides({ galleryRef, count, ...galleryProps }: SlidesProps): ReactNode {
+  return (
+    <Gallery
+      ref={galleryRef}
+      data={Array.from({ length: count })}
+      renderItem={(_item, position) => <MediaSlide position={position} />}
+      windowSize={3}
+      maxScale={4}
+      {...galleryProps}
+    />
+  );
+});
 
 const useStyles = createStylesHook((colors) => ({
   frame: { flex: 1, overflow: 'hidden', backgroundColor: colors.mediaBackground },

@@ -76,7 +76,7 @@ export function TextField<Values extends FieldValues>({
         {trailing}
       </View>
       {supportingText !== undefined && (
-        <Text aria-live="polite" variant="secondary" color={error ? 'fail' : 'textMuted'}>
+        <Text accessibilityLiveRegion="polite" variant="secondary" color={error ? 'fail' : 'textMuted'}>
           {supportingText}
         </Text>
       )}

@@ -1,5 +1,5 @@
 import { createContext, use } from 'react';
-import { StyleSheet, useColorScheme, type TextStyle } from 'react-native';
+import { StyleSheet, type TextStyle } from 'react-native';
 
 const lightColors = {
   band: '#0B3157',
@@ -105,12 +105,11 @@ export const INPUT_STYLE = {
   fontSize: 16,
 } satisfies TextStyle;
 
-/** True below the camera and the gallery, which are dark whatever the phone's setting. */
-export const AlwaysDarkContext = createContext(false);
+/** The phone's setting, except below the camera and the gallery, which are always dark. */
+export const IsDarkContext = createContext(false);
 
 export function useIsDark(): boolean {
-  const colorScheme = useColorScheme();
-  return use(AlwaysDarkContext) || colorScheme === 'dark';
+  return use(IsDarkContext);
 }
 
 export function useColors(): Colors {

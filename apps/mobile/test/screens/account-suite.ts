@@ -59,6 +59,20 @@ describe('sign-in', () => {
     expect(await screen.findByText('No packs yet')).toBeVisible();
   });
 
+  test('says that a code is wrong', async () => {
+    const user = await createUser();
+    await renderSignedOutApp();
+    await enterText('E-mail', user.email);
+    await pressControl('Forgot password?');
+    await pressControl('Send code');
+
+    await enterText('6-digit code', (await readMailedCode(user.email)) === '000000' ? '000001' : '000000');
+    await enterText('New password', 'another password');
+    await pressControl('Confirm');
+
+    expect(await screen.findByText(/^That code is wrong or has expired/)).toBeVisible();
+  });
+
   test('goes back from code entry to the sign-up form as it was typed', async () => {
     const email = `${crypto.randomUUID()}@example.com`;
     await renderSignedOutApp();

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { finishPack, listOriginalPaths, openCamera } from '../support/packs';
-import { failCall, interceptNextCall } from '../support/port-calls';
+import { blockCalls, failCall, interceptNextCall } from '../support/port-calls';
 import { createSignedInPhone, startApp } from '../support/simulated-phone';
 import { createSealedPack, createUser } from '../support/test-server';
 import { waitUntil } from '../support/wait-until';
@@ -165,6 +165,31 @@ describe('Camera', () => {
     await pressControl('Only on this phone');
 
     expect(await screen.findByText('2/10')).toBeVisible();
+  });
+
+  test('deletes an unfinished pack', async () => {
+    await renderSignedInApp();
+    await startPack('Quick');
+    await takePhotos(1);
+
+    await pressControl('Delete pack');
+    await pressInDialog('Delete');
+
+    expect(await screen.findByText('No packs yet')).toBeVisible();
+  });
+
+  test('stays in the Vault if the user goes back while Done is signing', async () => {
+    const { phone } = await renderSignedInApp();
+    await startPack('Quick');
+    await takePhotos(1);
+    const signing = blockCalls(phone, /sign$/);
+    await pressControl('Done');
+    await waitUntil(() => signing.calls.length);
+
+    await pressControl('Back');
+    signing.release();
+
+    expect(await screen.findByText('1/5')).toBeVisible();
   });
 
   test('seals a full pack and continues in the same collection', async () => {

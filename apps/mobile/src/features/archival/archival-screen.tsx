@@ -37,7 +37,7 @@ export const ArchivalScreen = observer(function ArchivalScreen({
     const isPaid = expiry && initialExpiry && expiry > initialExpiry;
     if (!isPaid) return;
     showToast(`Kept until ${formatDate(expiry)}`);
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   }, [expiry, initialExpiry, navigation, showToast]);
 
   return (

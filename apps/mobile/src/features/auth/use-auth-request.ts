@@ -1,5 +1,7 @@
 import { useState } from 'react';
 import { getErrorCode } from '../../errors/app-error';
+import { reportError } from '../../errors/report-error';
+import { useServices } from '../../services-context';
 import { describeError } from '../../ui/describe-error';
 
 export interface AuthRequest {
@@ -10,6 +12,7 @@ export interface AuthRequest {
 }
 
 export function useAuthRequest(): AuthRequest {
+  const { ports } = useServices();
   const [isSending, setIsSending] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
@@ -21,6 +24,7 @@ export function useAuthRequest(): AuthRequest {
       await request();
     } catch (error) {
       const code = getErrorCode(error);
+      if (code === 'unknown') reportError(ports, 'sign_in', error);
       setErrorMessage(code === 'network_error' ? "Can't reach sign-in, retry" : describeError(code));
     } finally {
       setIsSending(false);

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppNavigation } from '../../navigation/routes';
 import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
-import { createStylesHook, GUTTER } from '../../ui/theme';
+import { createStylesHook, GUTTER, MAX_FIXED_FONT_SCALE } from '../../ui/theme';
 import type { CameraStore } from './camera-store';
 import { ModeToggle } from './mode-toggle';
 import { ShutterButton } from './shutter-button';
@@ -37,7 +37,8 @@ export const CameraControls = observer(function CameraControls({
   const navigation = useAppNavigation();
 
   async function finishPack(): Promise<void> {
-    if (await store.finish()) navigation.replace('Sealing', { packId });
+    // `replace` acts on the front screen, which is another one if the user has gone back meanwhile.
+    if ((await store.finish()) && navigation.isFocused()) navigation.replace('Sealing', { packId });
   }
 
   return (
@@ -63,6 +64,7 @@ export const CameraControls = observer(function CameraControls({
             isDisabled={!store.canFinish}
             isBusy={store.isFinishing}
             onPress={finishPack}
+            maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
             style={styles.done}
           />
         </View>

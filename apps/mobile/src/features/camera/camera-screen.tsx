@@ -7,8 +7,10 @@ import { useServices, useUserServices } from '../../services-context';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Header } from '../../ui/header';
+import { IconButton } from '../../ui/icon-button';
 import { PROFILE_NAMES, UNTITLED_PACK } from '../../ui/pack-text';
 import { Screen } from '../../ui/screen';
+import { useUnsealedPackDeletion } from '../sealing/use-unsealed-pack-deletion';
 import { CameraControls } from './camera-controls';
 import { CameraRefusal } from './camera-refusal';
 import { PermissionWarning } from './permission-warning';
@@ -21,6 +23,7 @@ export const CameraScreen = observer(function CameraScreen({ route }: ScreenProp
   const { ports } = useServices();
   const store = useUserServices().getCamera(packId);
   const isActive = useCameraLifecycle(store);
+  const deletePack = useUnsealedPackDeletion(packId);
   const [mode, setMode] = useState<CaptureKind>('photo');
   const [readyMode, setReadyMode] = useState<CaptureKind | null>(null);
   const [hasTorch, setHasTorch] = useState(false);
@@ -33,9 +36,14 @@ export const CameraScreen = observer(function CameraScreen({ route }: ScreenProp
 
   const header = (
     <Header
-      overline={store.collection?.name ?? PROFILE_NAMES[store.profile]}
+      isSingleLine
+      overline={`${PROFILE_NAMES[store.profile]} pack`}
       title={store.title ?? UNTITLED_PACK}
-    />
+    >
+      {store.canFinish && !store.isRecording && (
+        <IconButton icon="trash" label="Delete pack" color="onBandMuted" onPress={deletePack.run} />
+      )}
+    </Header>
   );
   if (isRefused(cameraPermission)) return <CameraRefusal header={header} permission={cameraPermission} />;
 

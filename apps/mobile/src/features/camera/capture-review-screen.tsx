@@ -35,7 +35,7 @@ export const CaptureReviewScreen = observer(function CaptureReviewScreen({
     });
     if (!isConfirmed) return;
     await store.discard(item.index);
-    navigation.goBack();
+    if (navigation.isFocused()) navigation.goBack();
   });
 
   if (!item) return <Screen />;
@@ -44,9 +44,10 @@ export const CaptureReviewScreen = observer(function CaptureReviewScreen({
     <Screen>
       <Header overline="Review" title={getCaptureLabel(item.kind, position + 1)} />
       <MediaViewer
-        items={store.items.map(({ kind, uri }, itemPosition) => ({
+        items={store.items.map(({ kind, uri, thumbnailUri }, itemPosition) => ({
           kind,
           uri,
+          thumbnailUri,
           originalUri: uri,
           label: getCaptureLabel(kind, itemPosition + 1),
         }))}

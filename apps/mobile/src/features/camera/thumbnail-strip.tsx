@@ -38,7 +38,7 @@ export const ThumbnailStrip = observer(function ThumbnailStrip({
           maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
           style={styles.hint}
         >
-          A check mark means signed and saved. Tap a capture to add a caption or discard it.
+          Captures appear here. Tap one to caption or discard it.
         </Text>
       </View>
     );

@@ -3,14 +3,17 @@ import { useState, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import type { ScreenProps } from '../../navigation/routes';
 import { useUserServices } from '../../services-context';
+import { ActionRow } from '../../ui/action-row';
 import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Footer } from '../../ui/footer';
+import { formatCount } from '../../ui/format-quantities';
 import { Header } from '../../ui/header';
 import { IconButton } from '../../ui/icon-button';
 import { RequestState } from '../../ui/request-state';
 import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
 import { StaleNotice } from '../../ui/stale-notice';
 import { GUTTER } from '../../ui/theme';
 import { DownloadSection } from '../documents/download-section';
@@ -20,7 +23,6 @@ import { createCollectionShareSource } from '../links/share-source';
 import { usePackLimitGuard } from '../plan/pack-limit';
 import { RetakeRow } from '../profile-picker/retake-row';
 import { VaultPackRow } from '../vault/vault-pack-row';
-import { ActionRow } from '../../ui/action-row';
 import { CollectionNameDialog } from './collection-name-dialog';
 import { DeleteCollectionSection } from './delete-collection-section';
 import { useCollectionDetail } from './use-collection-detail';
@@ -40,6 +42,7 @@ export const CollectionScreen = observer(function CollectionScreen({
   const sealedRows = vault.getCollectionRows(collectionId);
   const unsealedRows = unsealedPacks.packs
     .filter(({ id }) => collections.findForPack(id)?.id === collectionId)
+    .filter(({ id }) => !sealedRows.some((row) => row.id === id))
     .reverse();
   const packs = [...sealedRows, ...unsealedRows];
   const liveRows = sealedRows.filter(({ state }) => state === 'sealed');
@@ -72,6 +75,9 @@ export const CollectionScreen = observer(function CollectionScreen({
                 message="The link and the PDF leave out packs that are only on this phone, until they are sealed."
               />
             )}
+            {source && <ActionRow icon="plus" title="New pack" onPress={startPack} />}
+            {firstPhotoPack && <RetakeRow packId={firstPhotoPack.id} />}
+            {packs.length > 0 && <Section title={formatCount(packs.length, 'pack')} />}
           </>
         }
         ListEmptyComponent={
@@ -87,8 +93,6 @@ export const CollectionScreen = observer(function CollectionScreen({
         }
         ListFooterComponent={
           <>
-            {source && <ActionRow icon="plus" title="New pack" onPress={startPack} />}
-            {firstPhotoPack && <RetakeRow packId={firstPhotoPack.id} />}
             {source && (
               <>
                 <ShareSection

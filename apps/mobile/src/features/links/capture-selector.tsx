@@ -44,7 +44,7 @@ export function CaptureSelector({ captures, selectedIndexes, onChange }: Capture
           />
         }
       >
-        <Text variant="strong" aria-live="polite">
+        <Text variant="strong" accessibilityLiveRegion="polite">
           {selectedIndexes.length} of {captures.length} selected
         </Text>
       </Row>

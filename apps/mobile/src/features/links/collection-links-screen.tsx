@@ -27,7 +27,7 @@ export function CollectionLinksScreen({ route }: ScreenProps<'CollectionLinks'>)
   const source = createCollectionShareSource(userServices, detail, refresh);
 
   async function createLink(label: string): Promise<void> {
-    const link = await userServices.api.createCollectionLink(collectionId, { label: cleanLinkLabel(label) });
+    const link = await userServices.collections.createLink(collectionId, { label: cleanLinkLabel(label) });
     await source.refresh();
     await shareSheet.shareText(link.verify_url);
   }

@@ -38,7 +38,7 @@ export function createCollectionShareSource(
     id,
     name,
     links,
-    createGeneralLink: () => api.createCollectionLink(id, {}),
+    createGeneralLink: () => collections.createLink(id, {}),
     loadDocumentUrls: () => api.getCollection(id),
     refresh: () => Promise.all([refreshDetail(), collections.refresh()]),
   };

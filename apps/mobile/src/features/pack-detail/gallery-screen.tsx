@@ -20,12 +20,15 @@ export const GalleryScreen = observer(function GalleryScreen({ route }: ScreenPr
   const record = store.captures[position]?.record;
   if (!record) return <MissingPack store={store} />;
 
-  const items = store.captures.map(({ record: { kind }, previewUri, originalUrl }, itemPosition) => ({
-    kind,
-    label: getCaptureLabel(kind, itemPosition + 1),
-    uri: previewUri,
-    originalUri: originalUrl,
-  }));
+  const items = store.captures.map(
+    ({ record: { kind }, thumbnailUri, previewUri, originalUrl }, itemPosition) => ({
+      kind,
+      label: getCaptureLabel(kind, itemPosition + 1),
+      uri: previewUri,
+      thumbnailUri,
+      originalUri: store.isStale ? null : originalUrl,
+    }),
+  );
 
   return (
     <Screen>

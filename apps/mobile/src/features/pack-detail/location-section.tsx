@@ -22,6 +22,7 @@ export function LocationSection({
       {mapUri !== null && (
         <Image
           source={mapUri}
+          accessible
           accessibilityLabel="Map of the location"
           cachePolicy="memory"
           style={[styles.map, isDark && styles.dimmed]}

@@ -6,7 +6,7 @@ import { ActionRow } from '../../ui/action-row';
 import { useConfirmation } from '../../ui/confirmation';
 import { formatDate } from '../../ui/format-dates';
 import { Section } from '../../ui/section';
-import { PackCollectionRows } from '../collections/pack-collection-rows';
+import { CollectionChoiceRow } from '../collections/collection-choice-row';
 import { RetakeRow } from '../profile-picker/retake-row';
 import type { PackDetailStore } from './pack-detail-store';
 import { usePackDeletion } from './use-pack-deletion';
@@ -31,7 +31,7 @@ export function PackActions({ store, detail }: { store: PackDetailStore; detail:
   return (
     <Section title="Manage">
       {detail.photo_count > 0 && <RetakeRow packId={detail.id} />}
-      <PackCollectionRows packId={detail.id} />
+      <CollectionChoiceRow packId={detail.id} />
       {arePurchasesShown && (
         <ActionRow
           icon="archive"

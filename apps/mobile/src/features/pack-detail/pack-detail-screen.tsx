@@ -6,11 +6,13 @@ import { Header } from '../../ui/header';
 import { PROFILE_NAMES, UNTITLED_PACK } from '../../ui/pack-text';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { StaleNotice } from '../../ui/stale-notice';
+import { CollectionMembershipRow } from '../collections/collection-membership-row';
 import { CollectionNoticeBanner } from '../collections/collection-notice-banner';
 import { DownloadSection } from '../documents/download-section';
 import { LinkButtons } from '../links/link-buttons';
 import { ShareSection } from '../links/share-section';
 import { createPackShareSource } from '../links/share-source';
+import { PendingPaymentBanner } from '../plan/checkout';
 import { CaptureStrip } from './capture-strip';
 import { ExpiryAlertOffer } from './expiry-alert-offer';
 import { LayerSection, VerdictBanner } from './layer-section';
@@ -19,7 +21,6 @@ import { MissingPack } from './missing-pack';
 import { PackActions } from './pack-actions';
 import { PackFacts } from './pack-facts';
 import { usePackDetail } from './use-pack-detail';
-import { PendingPaymentBanner } from '../plan/checkout';
 
 export const PackDetailScreen = observer(function PackDetailScreen({
   navigation,
@@ -35,10 +36,7 @@ export const PackDetailScreen = observer(function PackDetailScreen({
   return (
     <ScrollScreen
       header={
-        <Header
-          overline={detail.collection?.name ?? `${PROFILE_NAMES[detail.profile]} pack`}
-          title={detail.title ?? UNTITLED_PACK}
-        />
+        <Header overline={`${PROFILE_NAMES[detail.profile]} pack`} title={detail.title ?? UNTITLED_PACK} />
       }
       footer={<LinkButtons source={source} />}
     >
@@ -50,6 +48,7 @@ export const PackDetailScreen = observer(function PackDetailScreen({
         onOpen={(position) => navigation.navigate('Gallery', { packId, position })}
       />
       <VerdictBanner detail={detail} />
+      <CollectionMembershipRow packId={packId} />
       <PackFacts detail={detail} />
       <ExpiryAlertOffer />
       <ShareSection

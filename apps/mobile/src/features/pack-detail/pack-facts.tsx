@@ -5,7 +5,7 @@ import { formatCaptureCounts } from '../../ui/format-quantities';
 import { TitleBlock, TitleBlockCell } from '../../ui/title-block';
 
 /** The header may truncate a longer title. */
-const MAX_HEADER_TITLE_LENGTH = 32;
+const MAX_HEADER_TITLE_LENGTH = 40;
 
 export function PackFacts({ detail }: { detail: PackDetail }): ReactNode {
   const capturedAt = detail.captures[0]?.record.captured_at;

@@ -25,7 +25,8 @@ export const PlanScreen = observer(function PlanScreen(): ReactNode {
 
   const selectedOffer =
     offers.value?.find((offer) => getPlanTitle(offer) === selectedTitle) ??
-    offers.value?.find((offer) => getCheckoutLabel(offer, details) !== 'Change plan');
+    offers.value?.find((offer) => getCheckoutLabel(offer, details) === 'Upgrade') ??
+    offers.value?.find((offer) => getCheckoutLabel(offer, details) === 'Renew');
 
   return (
     <ScrollScreen
@@ -63,7 +64,7 @@ export const PlanScreen = observer(function PlanScreen(): ReactNode {
               <RadioRow
                 key={getPlanTitle(offer)}
                 title={getPlanTitle(offer)}
-                description={`${PLANS[offer.tier].packLimit} packs a ${offer.billing_period}, kept for ${PLANS[offer.tier].retentionLabel}`}
+                description={`${PLANS[offer.tier].packLimit} packs a ${offer.billing_period}\nKept for ${PLANS[offer.tier].retentionLabel}`}
                 value={formatPrice(offer.price)}
                 isSelected={offer === selectedOffer}
                 onSelect={() => setSelectedTitle(getPlanTitle(offer))}

@@ -36,13 +36,17 @@ export function NewPackForm({ heading, initialCollection, retake, children }: Ne
   const [profile, setProfile] = useState(retake?.profile ?? 'standard');
   const [collection, setCollection] = useState(initialCollection);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const { control, handleSubmit, formState } = useForm({ defaultValues: { title: '', note: '' } });
+  const { control, handleSubmit, formState } = useForm({
+    defaultValues: { title: retake ? 'Follow-up visit' : '', note: '' },
+  });
   useDiscardGuard(formState.isDirty);
 
   const startPack = useAction("Couldn't start the pack", async (text: { title: string; note: string }) => {
-    if (collection && !(await confirmAudience(collection))) return;
+    // An earlier pack that is in no collection joins the same one.
+    const sharedContent = retake?.collection === null ? 'this pack and the earlier one' : undefined;
+    if (collection && !(await confirmAudience(collection, sharedContent))) return;
     const packId = await unsealedPacks.start({ ...text, profile, collection, retake });
-    navigation.replace('Camera', { packId });
+    if (navigation.isFocused()) navigation.replace('Camera', { packId });
   });
 
   return (
@@ -76,7 +80,8 @@ export function NewPackForm({ heading, initialCollection, retake, children }: Ne
           control={control}
           name="title"
           label="Title (optional)"
-          placeholder={retake ? 'Move-out inspection' : 'Address, claim or job'}
+          placeholder="Address, claim or job"
+          selectTextOnFocus={!formState.dirtyFields.title}
           characterLimit={TEXT_LIMITS.title}
         />
         <TextField

@@ -67,7 +67,7 @@ export const SealingScreen = observer(function SealingScreen({
     >
       <ExpiredSessionBanner />
       {delayedPack && !session.isExpired && <DelayBanner pack={delayedPack} />}
-      <SealingSteps progress={progress} />
+      {(!delayedPack || delayedPack.state === 'pending') && <SealingSteps progress={progress} />}
       {delayedPack ? (
         <UnsealedPackActions pack={delayedPack} />
       ) : (

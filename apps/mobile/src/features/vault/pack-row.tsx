@@ -36,7 +36,7 @@ export function PackRow({
       onPress={onPress}
       leading={<Thumbnail uri={thumbnailUri} placeholderIcon={placeholderIcon} style={styles.thumbnail} />}
     >
-      {collectionName !== undefined && (
+      {collectionName !== undefined && !title.startsWith(collectionName) && (
         <Text variant="label" color="accent" numberOfLines={1}>
           {collectionName}
         </Text>

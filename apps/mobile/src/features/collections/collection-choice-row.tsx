@@ -1,19 +1,17 @@
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { useAction } from '../../hooks/use-action';
-import { useAppNavigation } from '../../navigation/routes';
 import { useUserServices } from '../../services-context';
 import { ActionRow } from '../../ui/action-row';
 import { CollectionPicker } from './collection-picker';
 import type { CollectionChoice } from './collection-store';
 import { useAudienceConfirmation } from './use-audience-confirmation';
 
-export const PackCollectionRows = observer(function PackCollectionRows({
+export const CollectionChoiceRow = observer(function CollectionChoiceRow({
   packId,
 }: {
   packId: string;
 }): ReactNode {
-  const navigation = useAppNavigation();
   const { collections } = useUserServices();
   const confirmAudience = useAudienceConfirmation();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -27,14 +25,6 @@ export const PackCollectionRows = observer(function PackCollectionRows({
 
   return (
     <>
-      {current && (
-        <ActionRow
-          icon="collection"
-          title="Open collection"
-          description={current.name}
-          onPress={() => navigation.navigate('Collection', { collectionId: current.id })}
-        />
-      )}
       <ActionRow
         icon="collectionAdd"
         title={current ? 'Change collection' : 'Add to collection'}
