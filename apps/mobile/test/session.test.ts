@@ -2,6 +2,7 @@ import { createFakePhone } from '@photo-proof/mobile-dev';
 import {
   finishPack,
   getLayerStatus,
+  listOriginalPaths,
   openCamera,
   sealNewPack,
   sealOpenPack,
@@ -267,14 +268,37 @@ describe('a lost device key', () => {
     expect((await sealNewPack(restartedApp)).verdict).toBe('verified');
   });
 
-  test('does not cost the captures of an open pack', async () => {
+  test('is replaced when the Keystore still lists it but it cannot sign', async () => {
+    const { app, phone } = await createSignedInPhone();
+    phone.invalidateKeys();
+    await openCamera(app, { photoCount: 1 });
+
+    expect((await sealNewPack(app)).verdict).toBe('verified');
+  });
+
+  test('fails an open pack and keeps its originals, instead of signing them again', async () => {
     const { app, phone } = await createSignedInPhone();
     const { packId } = await openCamera(app, { photoCount: 2 });
     phone.loseKeys();
+    const restartedApp = await restartApp(phone);
 
-    const detail = await sealOpenPack(await restartApp(phone), packId);
+    await restartedApp.getCamera(packId).finish();
 
-    expect(detail).toMatchObject({ verdict: 'verified', photo_count: 2 });
+    const { state, errorCode } = await waitForError(restartedApp, packId);
+    expect([state, errorCode, listOriginalPaths(phone).length]).toEqual(['failed', 'device_key_replaced', 2]);
+  });
+
+  test('leaves no unsigned photo of a restored backup for the new key to sign', async () => {
+    const { app, phone } = await createSignedInPhone();
+    const { packId } = await openCamera(app, { photoCount: 1 });
+    phone.loseKeys();
+    phone.sqlite.executeScript('UPDATE captures SET signed_file_json = NULL');
+    const signingCalls = recordCalls(phone, 'keyStore.sign');
+
+    const restartedApp = await restartApp(phone);
+    await restartedApp.synchronize();
+
+    expect([signingCalls, restartedApp.getCamera(packId).items]).toEqual([[], []]);
   });
 
   test('does not stop a pack that it has already signed', async () => {

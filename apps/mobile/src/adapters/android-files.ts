@@ -4,6 +4,7 @@ import { nativeFiles } from '../../modules/photo-proof';
 import type { FilePath, Files } from '../ports/files';
 import { getAbsolutePath, getFileUri } from './file-locations';
 import { rethrowStorageError } from './rethrow-storage-error';
+import { withScreenOn } from './with-screen-on';
 
 export function createAndroidFiles(): Files {
   return {
@@ -23,12 +24,14 @@ export function createAndroidFiles(): Files {
     getFreeByteCount: () => Paths.availableDiskSpace,
     getUri: getFileUri,
     upload: ({ path, url, contentType, onProgress, signal }) =>
-      new File(getFileUri(path)).upload(url, {
-        httpMethod: 'PUT',
-        headers: { 'Content-Type': contentType },
-        onProgress: ({ bytesSent }) => onProgress?.(bytesSent),
-        signal,
-      }),
+      withScreenOn(
+        new File(getFileUri(path)).upload(url, {
+          httpMethod: 'PUT',
+          headers: { 'Content-Type': contentType },
+          onProgress: ({ bytesSent }) => onProgress(bytesSent),
+          signal,
+        }),
+      ),
     download: (url, path) => downloadAtomically(url, path).catch(rethrowStorageError),
   };
 }

@@ -4,6 +4,7 @@ import type { NativeKey, NativeKeyStore } from '../../modules/photo-proof/src/na
 import type { AttestedKey, BiometricResult, KeyStore } from '../ports/key-store';
 import { getNativeErrorCode } from './get-native-error-code';
 
+const MAX_SIGNING_ATTEMPT_COUNT = 3;
 const BIOMETRIC_RESULT_BY_ERROR_CODE: Record<string, BiometricResult> = {
   ERR_KEY_INVALIDATED: { status: 'key_invalidated' },
   ERR_BIOMETRIC_10: { status: 'declined' }, // ERROR_USER_CANCELED
@@ -33,7 +34,7 @@ export function createAndroidKeyStore(nativeKeyStore: NativeKeyStore): KeyStore 
       return key && toAttestedKey(key);
     },
     deleteKey: (alias) => nativeKeyStore.deleteKey(alias),
-    sign: (alias, message) => runSerially(() => nativeKeyStore.sign(alias, message)),
+    sign: (alias, message) => runSerially(() => signOrDeleteKey(nativeKeyStore, alias, message)),
     async signWithBiometric(alias, message, prompt) {
       try {
         return {
@@ -68,6 +69,26 @@ async function generateStrongestKey(
     if (getNativeErrorCode(error) === 'ERR_KEY_STORE_TRANSIENT') throw error;
     return nativeKeyStore.generateKey(alias, { ...teeOptions, challenge: null });
   }
+}
+
+/**
+ * An invalidated key keeps its certificates, so `getKey` would report it as present and it would never be
+ * replaced. Before Android 13 a transient failure has the same code, hence the repeated attempts.
+ */
+async function signOrDeleteKey(
+  nativeKeyStore: NativeKeyStore,
+  alias: string,
+  message: Uint8Array,
+): Promise<string> {
+  for (let attemptCount = 0; attemptCount < MAX_SIGNING_ATTEMPT_COUNT; attemptCount++) {
+    try {
+      return await nativeKeyStore.sign(alias, message);
+    } catch (error) {
+      if (getNativeErrorCode(error) !== 'ERR_KEY_INVALIDATED') throw error;
+    }
+  }
+  await nativeKeyStore.deleteKey(alias);
+  throw new Error(`the key with alias ${alias} was invalidated and has been deleted`);
 }
 
 function toAttestedKey({ publicKeySpki, certificateChain }: NativeKey): AttestedKey {

@@ -10,12 +10,14 @@ type IntegrityLibrary = Pick<
 // Every other code means that Google Play is missing or outdated, or that the build is misconfigured.
 const TRANSIENT_ERROR_CODES = new Set([
   'ERR_APP_INTEGRITY_CANCELLED',
+  'ERR_APP_INTEGRITY_CANNOT_BIND_SERVICE',
   'ERR_APP_INTEGRITY_CLIENT_TRANSIENT_ERROR',
   'ERR_APP_INTEGRITY_GOOGLE_SERVER_UNAVAILABLE',
   'ERR_APP_INTEGRITY_INTERNAL_ERROR',
   'ERR_APP_INTEGRITY_NETWORK_ERROR',
   'ERR_APP_INTEGRITY_PROVIDER_INVALID',
   'ERR_APP_INTEGRITY_TOO_MANY_REQUESTS',
+  'ERR_APP_INTEGRITY_UNKNOWN',
 ]);
 
 export function createPlayIntegrity(

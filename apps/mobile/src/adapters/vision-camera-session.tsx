@@ -22,7 +22,8 @@ export function VisionCameraSession({
 }: VisionCameraSessionProps): ReactElement {
   const cameraRef = useRef<CameraRef>(null);
   const [isRunning, setIsRunning] = useState(false);
-  useKeepAwake();
+  // Deactivation rejects once the activity has been destroyed.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
   // The `torchMode` prop is applied before the camera opens, which CameraX reports as an error.
   useEffect(() => {

@@ -1,16 +1,10 @@
-import { MAX_FILE_BYTES } from '@photo-proof/api';
 import pLimit from 'p-limit';
 import { createRef, type ReactElement, useImperativeHandle, useState } from 'react';
 import { View } from 'react-native';
-import {
-  type CameraPhotoOutput,
-  type CameraVideoOutput,
-  usePhotoOutput,
-  useVideoOutput,
-} from 'react-native-vision-camera';
-import type { Camera, CameraViewProps, Recording } from '../ports/camera';
-import type { FilePath } from '../ports/files';
+import { usePhotoOutput, useVideoOutput } from 'react-native-vision-camera';
+import type { Camera, CameraViewProps } from '../ports/camera';
 import { getAbsolutePath } from './file-locations';
+import { startRecording, takePhoto } from './vision-camera-capture';
 import { VisionCameraSession } from './vision-camera-session';
 
 // 60 MB a minute at 1080p. Some phones default to three times as much.
@@ -43,7 +37,8 @@ export function createVisionCamera(): Camera {
             setPendingPhotoCount((count) => count - 1),
           );
         },
-        startRecording: ({ path, maxDurationMs }) => startRecording(videoOutput, path, maxDurationMs),
+        startRecording: ({ path, maxDurationMs }) =>
+          startRecording(videoOutput, getAbsolutePath(path), maxDurationMs),
       }),
       [photoOutput, videoOutput],
     );
@@ -73,36 +68,5 @@ export function createVisionCamera(): Camera {
     View: VisionCameraView,
     takePhoto: async () => getActiveView().takePhoto(),
     startRecording: async (options) => getActiveView().startRecording(options),
-  };
-}
-
-async function takePhoto(output: CameraPhotoOutput): Promise<Uint8Array> {
-  const photo = await output.capturePhoto({ enableShutterSound: false }, {});
-  try {
-    // The buffer belongs to the camera and is invalid after dispose(), so it is copied.
-    return new Uint8Array(await photo.getFileDataAsync()).slice();
-  } finally {
-    photo.dispose();
-  }
-}
-
-async function startRecording(
-  output: CameraVideoOutput,
-  path: FilePath,
-  maxDurationMs: number,
-): Promise<Recording> {
-  const recorder = await output.createRecorder({
-    filePath: getAbsolutePath(path),
-    maxDuration: maxDurationMs / 1000,
-    maxFileSize: MAX_FILE_BYTES.video,
-  });
-  let onEnded = (): void => {};
-  const finished = new Promise<void>((resolve) => (onEnded = () => resolve()));
-  // CameraX finalises the file after some errors too, such as low storage, so an error is an ordinary end.
-  await recorder.startRecording(onEnded, onEnded);
-  return {
-    finished,
-    // stopRecording() rejects if the recording has already ended.
-    stop: () => void recorder.stopRecording().catch(() => {}),
   };
 }

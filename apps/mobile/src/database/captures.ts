@@ -14,12 +14,14 @@ export type FileFields = Pick<CaptureRecord, 'sha256' | 'bytes' | 'duration_ms'>
 /** The part of a record that is known at the shutter press. */
 export type ShutterFields = ClockFields & LocationFields & { reference_sha256: string | null };
 
-type SignedFile = FileFields & { device_sig: string; device_key_id: string };
+type SignedFile = FileFields & { device_sig: string };
 
 export interface StoredCapture {
   index: number;
   kind: CaptureKind;
   shutter: ShutterFields;
+  /** The key that was registered at the shutter press. No other key may sign the capture. */
+  deviceKeyId: string | null;
   caption: string | null;
   /** Null until the file is durable, hashed and signed. */
   signedFile: SignedFile | null;
@@ -29,6 +31,7 @@ interface CaptureRow {
   capture_index: number;
   kind: CaptureKind;
   shutter_json: string;
+  device_key_id: string | null;
   caption: string | null;
   signed_file_json: string | null;
 }
@@ -42,6 +45,7 @@ export async function listCaptures(database: SqlConnection, packId: string): Pro
     index: row.capture_index,
     kind: row.kind,
     shutter: JSON.parse(row.shutter_json) as ShutterFields,
+    deviceKeyId: row.device_key_id,
     caption: row.caption,
     signedFile: JSON.parse(row.signed_file_json ?? 'null') as SignedFile | null,
   }));
@@ -55,8 +59,8 @@ export async function insertCapture(
 ): Promise<void> {
   await database.runTransaction(async (transaction) => {
     await transaction.query(
-      'INSERT INTO captures (pack_id, capture_index, kind, shutter_json) VALUES (?, ?, ?, ?)',
-      [packId, capture.index, capture.kind, JSON.stringify(capture.shutter)],
+      'INSERT INTO captures (pack_id, capture_index, kind, shutter_json, device_key_id) VALUES (?, ?, ?, ?, ?)',
+      [packId, capture.index, capture.kind, JSON.stringify(capture.shutter), capture.deviceKeyId],
     );
     await transaction.query('UPDATE unsealed_packs SET next_index = max(next_index, ?) WHERE id = ?', [
       capture.index + 1,

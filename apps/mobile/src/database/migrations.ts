@@ -46,6 +46,7 @@ const MIGRATIONS = [
      capture_index INTEGER NOT NULL,
      kind TEXT NOT NULL,
      shutter_json TEXT NOT NULL,
+     device_key_id TEXT,
      caption TEXT,
      signed_file_json TEXT,
      PRIMARY KEY (pack_id, capture_index)

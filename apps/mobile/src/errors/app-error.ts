@@ -5,6 +5,7 @@ type AppErrorCode =
   | ErrorCode
   | 'aborted'
   | 'capture_failed'
+  | 'device_key_replaced'
   | 'device_key_unavailable'
   | 'file_missing'
   | 'file_too_large'

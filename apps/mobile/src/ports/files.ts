@@ -10,8 +10,8 @@ export interface UploadRequest {
   path: FilePath;
   url: string;
   contentType: string;
-  onProgress?(sentByteCount: number): void;
-  signal?: AbortSignal;
+  onProgress(sentByteCount: number): void;
+  signal: AbortSignal;
 }
 
 export class DiskFullError extends Error {

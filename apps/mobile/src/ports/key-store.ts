@@ -27,7 +27,10 @@ export interface KeyStore {
   generateBiometricKey(alias: string, challenge: Uint8Array): Promise<AttestedKey | null>;
   getKey(alias: string): Promise<AttestedKey | null>;
   deleteKey(alias: string): Promise<void>;
-  /** Concurrent calls run one at a time, in order; each may take a second in StrongBox. */
+  /**
+   * Concurrent calls run one at a time, in order; each may take a second in StrongBox.
+   * If the key is permanently unusable, deletes it and rejects.
+   */
   sign(alias: string, message: Uint8Array): Promise<string>;
   signWithBiometric(
     alias: string,

@@ -1,4 +1,5 @@
 import { createFakePhone, createFakePorts } from '@photo-proof/mobile-dev';
+import { interceptNextCall } from '../support/port-calls';
 
 const CHALLENGE = new Uint8Array(32);
 const MESSAGE = new Uint8Array([1, 2, 3]);
@@ -68,6 +69,18 @@ test('reports a biometric key that a new enrolment invalidated', async () => {
   expect(await keyStore.signWithBiometric('biometric', MESSAGE, PROMPT)).toEqual({
     status: 'key_invalidated',
   });
+});
+
+test('keeps a device key that fails to load once', async () => {
+  const { phone, keyStore } = await createKeyStore();
+  const key = await keyStore.generateDeviceKey('device', CHALLENGE);
+  interceptNextCall(phone, 'keyStore.sign', () => {
+    throw Object.assign(new Error('injected failure'), { code: 'ERR_KEY_INVALIDATED' });
+  });
+
+  await keyStore.sign('device', MESSAGE);
+
+  expect(await keyStore.getKey('device')).toEqual(key);
 });
 
 test('runs one signing operation at a time', async () => {

@@ -43,6 +43,13 @@ test('prepares again after the provider has expired', async () => {
   expect(library.prepareIntegrityTokenProviderAsync).toHaveBeenCalledTimes(2);
 });
 
+test.each(['CANNOT_BIND_SERVICE', 'UNKNOWN'])('rejects on %s, so that the seal is retried', async (name) => {
+  const library = createLibrary();
+  library.requestIntegrityCheckAsync.mockRejectedValue(createLibraryError(name));
+
+  await expect(createPlayIntegrity(library, '123').requestToken('a')).rejects.toThrow(name);
+});
+
 test('returns no token on a phone without the Play Store', async () => {
   const library = createLibrary();
   library.prepareIntegrityTokenProviderAsync.mockRejectedValue(createLibraryError('PLAY_STORE_NOT_FOUND'));

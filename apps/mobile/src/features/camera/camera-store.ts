@@ -237,11 +237,16 @@ export class CameraStore {
   /** Synchronous, so that the time and position are those of the press and the limit counts it at once. */
   #addCapture(kind: CaptureKind, referenceSha256: string | null): StoredCapture {
     const { ports, serverClock } = this.#context;
+    const { deviceKey, locationTracker } = this.#stores;
     ports.haptics.play('shutter');
-    return this.#pack.addCapture(kind, {
-      ...serverClock.readFields(),
-      ...this.#stores.locationTracker.readFields(),
-      reference_sha256: referenceSha256,
+    return this.#pack.addCapture({
+      kind,
+      shutter: {
+        ...serverClock.readFields(),
+        ...locationTracker.readFields(),
+        reference_sha256: referenceSha256,
+      },
+      deviceKeyId: deviceKey.registeredKey?.id ?? null,
     });
   }
 

@@ -78,12 +78,13 @@ export class CaptureWriter {
     await Promise.all(this.#lastOperationByIndex.values());
   }
 
-  /** Signs each capture that was interrupted before its signature, or whose device key has been replaced. */
+  /** Signs each capture that was interrupted before its signature. */
   async completeCaptures(): Promise<void> {
     await Promise.all(
       this.#pack.captures.map(({ index }) =>
         this.#enqueue(index, async (capture) => {
-          const file = capture.signedFile ?? (await this.#readFile(capture));
+          if (capture.signedFile) return;
+          const file = await this.#readFile(capture);
           await (file ? this.#sign(capture, file) : this.#erase(capture));
         }),
       ),
@@ -121,9 +122,9 @@ export class CaptureWriter {
     await this.#enforceLimits(capture, file);
     void this.#createThumbnail(capture);
     const signer = await this.#stores.deviceKey.getSigner();
-    if (capture.signedFile?.device_key_id === signer.id) return;
+    await this.#enforceDeviceKey(capture, signer.id);
     const message = encodeCaptureMessage(this.#pack.id, { ...shutter, index, sha256: file.sha256 });
-    const signedFile = { ...file, device_sig: await signer.sign(message), device_key_id: signer.id };
+    const signedFile = { ...file, device_sig: await signer.sign(message) };
     await saveSignedFile(this.#ports.database, this.#pack.id, index, signedFile);
     this.#pack.changeCapture(index, { signedFile });
   }
@@ -139,8 +140,18 @@ export class CaptureWriter {
     );
   }
 
+  /** Data that outlived its key may come from another phone or an edited backup, so a new key never signs it. */
+  async #enforceDeviceKey(capture: StoredCapture, deviceKeyId: string): Promise<void> {
+    if (capture.deviceKeyId === deviceKeyId) return;
+    await this.#abandon(capture);
+    throw new AppError(
+      'capture_failed',
+      `capture ${capture.index} has device_key_id ${capture.deviceKeyId}, expected ${deviceKeyId}`,
+    );
+  }
+
   async #createThumbnail(capture: StoredCapture): Promise<void> {
-    if (capture.signedFile || this.#pack.getThumbnailUri(capture.index)) return;
+    if (this.#pack.getThumbnailUri(capture.index)) return;
     const path = this.#pack.getThumbnailPath(capture.index);
     try {
       await this.#ports.files.createThumbnail(this.#pack.getFilePath(capture), path);

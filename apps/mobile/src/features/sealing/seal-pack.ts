@@ -29,6 +29,7 @@ export async function sealPack(
 ): Promise<void> {
   const { api, ports } = context;
   const submission = await readSubmission(ports.database, pack.id);
+  assertSameDeviceKey(pack, submission.manifest);
 
   onProgress({ step: 'uploading' });
   await uploadPack(context, {
@@ -69,6 +70,18 @@ export function getStatusAfterFailure(status: SealingStatus, error: unknown): Pa
     errorCaptureIndex: error instanceof AppError ? error.captureIndex : null,
     integrityFailureCount: status.integrityFailureCount + (isIntegrityFailure ? 1 : 0),
   };
+}
+
+/** A capture is never signed again, so one that a lost key signed cannot be sealed with the new key. */
+function assertSameDeviceKey(pack: UnsealedPack, { device_key_id }: Manifest): void {
+  const capture = pack.captures.find(({ deviceKeyId }) => deviceKeyId !== device_key_id);
+  if (!capture) return;
+  const error = new AppError(
+    'device_key_replaced',
+    `capture ${capture.index} has device_key_id ${capture.deviceKeyId}, expected ${device_key_id}`,
+  );
+  error.captureIndex = capture.index;
+  throw error;
 }
 
 function getStateAfterFailure(error: unknown): UnsealedPackState {

@@ -1,6 +1,6 @@
-import { type CaptureKind, getMediaPath, MIME_BY_KIND, type Profile } from '@photo-proof/protocol/signing';
+import { getMediaPath, MIME_BY_KIND, type Profile } from '@photo-proof/protocol/signing';
 import { action, computed, makeObservable, observableRef } from 'mobx';
-import type { ShutterFields, StoredCapture } from '../../database/captures';
+import type { StoredCapture } from '../../database/captures';
 import type { Guide, SealingStatus, StoredPack, UnsealedPackState } from '../../database/unsealed-packs';
 import type { FilePath } from '../../ports/files';
 import { getUserDirectory } from '../session/user-directory';
@@ -98,8 +98,8 @@ export class UnsealedPack {
     this.status = { ...this.status, ...changes };
   }
 
-  addCapture(kind: CaptureKind, shutter: ShutterFields): StoredCapture {
-    const capture = { index: this.#nextIndex++, kind, shutter, caption: null, signedFile: null };
+  addCapture(fields: Pick<StoredCapture, 'kind' | 'shutter' | 'deviceKeyId'>): StoredCapture {
+    const capture = { ...fields, index: this.#nextIndex++, caption: null, signedFile: null };
     this.captures = [...this.captures, capture];
     return capture;
   }

@@ -7,14 +7,14 @@ import type { Files, UploadRequest } from '../../ports/files';
 const STALL_TIMEOUT_MS = 60_000;
 
 /** One attempt to PUT a file. Rejects with an `AppError`. */
-export async function uploadFile(files: Files, request: Required<UploadRequest>): Promise<void> {
+export async function uploadFile(files: Files, request: UploadRequest): Promise<void> {
   throwIfAborted(request.signal);
   if (!(await files.exists(request.path)))
     throw new AppError('file_missing', `${request.path} does not exist`);
   parseResponse(await sendUntilStalled(files, request), noContentSchema);
 }
 
-async function sendUntilStalled(files: Files, request: Required<UploadRequest>): Promise<RawResponse> {
+async function sendUntilStalled(files: Files, request: UploadRequest): Promise<RawResponse> {
   const abortController = new AbortController();
   const abort = (): void => abortController.abort();
   const unsubscribe = subscribeToAbort(request.signal, abort);
