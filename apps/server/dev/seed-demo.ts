@@ -36,8 +36,8 @@ async function findDemoLink({ storage }: Dependencies, callApi: ApiClient): Prom
     `/packs?${new URLSearchParams({ q: DEMO_MANIFEST.title })}`,
   );
   for (const { id } of packs.toReversed()) {
-    if ((await storage.getSize(getOriginalKey(id, 0))) === null) continue;
-    const { verify_url } = await callApi<PackDetail>('GET', `/packs/${id}`);
+    const { captures, verify_url } = await callApi<PackDetail>('GET', `/packs/${id}`);
+    if ((await storage.getSize(getOriginalKey(id, captures[0]!.record))) === null) continue;
     return (
       verify_url ?? (await callApi<Link>('POST', `/packs/${id}/links`, { capture_indexes: null })).verify_url
     );

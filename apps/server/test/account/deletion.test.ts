@@ -77,7 +77,7 @@ test('the searches find every personal value and file of a live pack', async () 
   const matches = await searchTables(values);
 
   expect(new Set(matches.map((match) => match.split(': ')[1]))).toEqual(new Set(values));
-  expect(await searchStorage(pack)).toContain(`packs/${pack.id}/0`);
+  expect(await searchStorage(pack)).toContain(`packs/${pack.id}/0-${pack.submission.captures[0].sha256}`);
 });
 
 describe('a pack', () => {

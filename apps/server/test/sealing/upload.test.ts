@@ -4,6 +4,7 @@ import { readdir, readFile, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { describe, expect, test, vi } from 'vitest';
 import { cleanupJob } from '../../src/features/files/cleanup-job';
+import { getOriginalKey } from '../../src/features/files/storage-keys';
 import {
   buildPack,
   createPhoto,
@@ -24,7 +25,8 @@ async function prepareUpload(capture = {}) {
   const user = await createUser(server);
   const pack = await buildPack(user, { captures: [capture] });
   const [{ url }] = (await submitPack(user, pack)).body.uploads;
-  return { user, pack, url, content: pack.files[0], filePath: getStoredFilePath(server, pack.id, 0) };
+  const filePath = path.join(server.storageDirectory, getOriginalKey(pack.id, pack.submission.captures[0]));
+  return { user, pack, url, content: pack.files[0], filePath };
 }
 
 const putFile = (url, body, mime = 'image/jpeg') =>
@@ -132,16 +134,16 @@ test('an upload under way does not revive a deleted pack', async () => {
   expect(existsSync(filePath)).toBe(false);
 });
 
-test('an upload under way for a replaced manifest does not change the sealed file', async () => {
+test('an upload under way for a replaced manifest is not stored', async () => {
   const { user, pack, url, content, filePath } = await prepareUpload();
   const { upload, outcome } = startUpload(url);
   await waitForStagedFileCount(1);
-  const replacement = await createSealedPack(user, { manifest: { pack_id: pack.id } });
+  await createSealedPack(user, { manifest: { pack_id: pack.id } });
 
   upload.end(content);
   await outcome;
 
-  expect(await readFile(filePath)).toEqual(replacement.files[0]);
+  expect(existsSync(filePath)).toBe(false);
 });
 
 describe('with a short stall timeout', () => {

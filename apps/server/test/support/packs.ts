@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { existsSync, readdirSync } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { getBiometricChallenge, hashCanonicalJson } from '@photo-proof/protocol';
@@ -8,7 +9,7 @@ import {
   generateSimulatedKey,
 } from '@photo-proof/protocol/dev';
 import sharp from 'sharp';
-import { getOriginalKey } from '../../src/features/files/storage-keys';
+import { getPackDirectory } from '../../src/features/files/storage-keys';
 import { getSuccessBody } from './send-request';
 
 const BLANK_JPEG = await sharp({ create: { width: 64, height: 48, channels: 3, background: '#8aa4bf' } })
@@ -95,8 +96,11 @@ export async function createSealedPack(user, options) {
   return { ...pack, seal, verifyUrl: seal.verify_url, slug: seal.verify_url.split('/').at(-1) };
 }
 
+/** The path of the original that is stored at `index`. If there is none, a path that does not exist. */
 export function getStoredFilePath(server, packId, index) {
-  return path.join(server.storageDirectory, getOriginalKey(packId, index));
+  const directory = path.join(server.storageDirectory, getPackDirectory(packId));
+  const names = existsSync(directory) ? readdirSync(directory) : [];
+  return path.join(directory, names.find((name) => name.match(`^${index}-[0-9a-f]{64}$`)) ?? 'missing');
 }
 
 export async function changeStoredByte(server, packId, index) {

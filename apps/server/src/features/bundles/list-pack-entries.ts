@@ -34,7 +34,7 @@ export async function listPackEntries(storage: Storage, share: Share): Promise<Z
     const mediaEntries = await Promise.all(
       pack.captures.map(
         (record) =>
-          record && findStoredEntry(storage, getOriginalKey(id, record.index), prefix + getMediaPath(record)),
+          record && findStoredEntry(storage, getOriginalKey(id, record), prefix + getMediaPath(record)),
       ),
     );
     entries.push(

@@ -52,7 +52,7 @@ export async function auditStorage(
   const progress = { checkedCount: 0, damagedCount: 0, totalCount };
 
   async function auditCapture(capture: CapturesTable): Promise<void> {
-    const key = getOriginalKey(capture.pack_id, capture.index);
+    const key = getOriginalKey(capture.pack_id, capture);
     const problem = await findProblem(storage, key, capture);
     progress.checkedCount += 1;
     if (!problem) return;

@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream';
 import type { Dependencies } from '../../dependencies';
-import { getOriginalKey } from '../files/storage-keys';
+import { getPackDirectory } from '../files/storage-keys';
 import { readSealedPhoto } from './read-sealed-photo';
 import { reducePhoto, type ReductionOptions } from './reduce-photo';
 
@@ -14,7 +14,7 @@ const REDUCTION_BY_SIZE: Record<PreviewSize, ReductionOptions> = {
 };
 
 export function getPreviewKey(packId: string, index: number, size: PreviewSize): string {
-  return `${getOriginalKey(packId, index)}-${size}`;
+  return `${getPackDirectory(packId)}/${index}-${size}`;
 }
 
 async function storePreview(

@@ -9,7 +9,7 @@ export async function readSealedPhoto(
   packId: string,
   record: Pick<CaptureRecord, 'index' | 'bytes' | 'sha256'>,
 ): Promise<Buffer | null> {
-  const body = await storage.read(getOriginalKey(packId, record.index));
+  const body = await storage.read(getOriginalKey(packId, record));
   if (!body) return null;
 
   const hash = createHash('sha256');

@@ -58,7 +58,7 @@ async function hashStoredFiles(
 ): Promise<Map<string, FileDigest>> {
   const files = new Map<string, FileDigest>();
   await pLimit(HASH_CONCURRENCY).map(pack.captures, async (record) => {
-    const digest = record && (await hashStoredFile(storage, getOriginalKey(id, record.index)));
+    const digest = record && (await hashStoredFile(storage, getOriginalKey(id, record)));
     if (digest) files.set(getMediaPath(record), digest);
   });
   return files;

@@ -1,4 +1,5 @@
 import { getMediaPath, type CaptureRecord, type FileDigests } from '@photo-proof/protocol';
+import { runWithAccountLock } from '../../database/lock-account';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/api-error';
 import { getOriginalKey, getPackDirectory } from '../files/storage-keys';
@@ -9,6 +10,7 @@ import { getOriginalKey, getPackDirectory } from '../files/storage-keys';
  */
 export async function listUploadedFiles(
   { database, storage }: Pick<Dependencies, 'database' | 'storage'>,
+  userId: string,
   packId: string,
   records: CaptureRecord[],
 ): Promise<FileDigests> {
@@ -21,22 +23,18 @@ export async function listUploadedFiles(
   const storedKeys = new Set(await storage.listKeys(getPackDirectory(packId)));
 
   const lostIndexes = uploads
-    .map(({ index }) => index)
-    .filter((index) => !storedKeys.has(getOriginalKey(packId, index)));
+    .filter((upload) => !storedKeys.has(getOriginalKey(packId, upload)))
+    .map(({ index }) => index);
   if (lostIndexes.length > 0) {
-    await database
-      .updateTable('captures')
-      .set({ uploaded_at: null })
-      .where('pack_id', 'in', (builder) =>
-        builder
-          .selectFrom('packs')
-          .select('id')
-          .where('id', '=', packId)
-          .where('state', '=', 'pending')
-          .forShare(),
-      )
-      .where('index', 'in', lostIndexes)
-      .execute();
+    await runWithAccountLock(database, userId, (transaction) =>
+      transaction
+        .updateTable('captures')
+        .from('packs')
+        .set({ uploaded_at: null })
+        .where((builder) => builder.and({ pack_id: packId, 'packs.id': packId, 'packs.state': 'pending' }))
+        .where('index', 'in', lostIndexes)
+        .execute(),
+    );
   }
 
   const missingIndexes = records

@@ -28,7 +28,7 @@ export async function signPack(
   const { manifest, captures, biometric } = submission;
 
   const [files, deviceKey, trustDocument] = await Promise.all([
-    listUploadedFiles(dependencies, manifest.pack_id, captures),
+    listUploadedFiles(dependencies, userId, manifest.pack_id, captures),
     getDeviceKey(database, userId, manifest.device_key_id),
     loadTrustDocument(dependencies),
   ]);

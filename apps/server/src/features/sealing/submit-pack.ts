@@ -81,7 +81,7 @@ async function replaceCaptures(
         .where('pack_id', '=', packId)
         .where('index', '=', row.index)
         .execute();
-      await storage.deleteFile(getOriginalKey(packId, row.index));
+      await storage.deleteFile(getOriginalKey(packId, row));
     } else if (row.uploaded_at) {
       uploadedIndexes.add(row.index);
     }

@@ -7,6 +7,7 @@ export interface GrantedCapture {
   packId: string;
   index: number;
   mime: Mime;
+  sha256: string;
 }
 
 /** A redacted capture gives the same error as one that never existed. */
@@ -15,14 +16,14 @@ export async function getGrantedCapture(
   grant: Grant,
   index: number,
 ): Promise<GrantedCapture> {
-  const { mime } = await selectGrantedPacks(dependencies, grant)
+  const { mime, sha256 } = await selectGrantedPacks(dependencies, grant)
     .leftJoin('captures', (join) =>
       join.onRef('captures.pack_id', '=', 'packs.id').on('captures.index', '=', index),
     )
-    .select('captures.mime')
+    .select(['captures.mime', 'captures.sha256'])
     .executeTakeFirstOrThrow(createUnavailableError);
-  if (!grant.packId || !mime || !isCaptureGranted(grant, index)) {
+  if (!grant.packId || !mime || !sha256 || !isCaptureGranted(grant, index)) {
     throw new ApiError('capture_not_found', `there is no capture with index ${index}`);
   }
-  return { packId: grant.packId, index, mime };
+  return { packId: grant.packId, index, mime, sha256 };
 }

@@ -34,7 +34,7 @@ export async function sendOriginal(
   capture: GrantedCapture,
   isDownload: boolean,
 ): Promise<FastifyReply> {
-  const key = getOriginalKey(capture.packId, capture.index);
+  const key = getOriginalKey(capture.packId, capture);
   const size = await storage.getSize(key);
   if (size === null) throw createMissingFileError(capture.index);
 

@@ -76,7 +76,7 @@ export async function receiveUpload(
   if (!capture) throw createCaptureNotFoundError(target);
   checkHeaders(request, capture);
 
-  const key = getOriginalKey(target.pack_id, target.index);
+  const key = getOriginalKey(target.pack_id, target);
   const stagedFile = await storage.stage(key, createCheckedStream(request, capture), capture.bytes);
   try {
     await publishFile(dependencies, { ...target, bytes: capture.bytes }, stagedFile);
