@@ -5,6 +5,7 @@ import { pipeline } from 'node:stream/promises';
 import type { Storage } from '../ports/storage';
 
 const BUFFER_BYTES = 1024 * 1024;
+const PRIVATE_DIRECTORY = { recursive: true, mode: 0o700 };
 
 function ignoreMissingFile(error: NodeJS.ErrnoException): null {
   if (error.code === 'ENOENT') return null;
@@ -25,6 +26,7 @@ export function createDiskStorage(rootDirectory: string): Storage {
   // On the same file system as the packs, so that a rename is atomic.
   const stagingDirectory = resolveKey('staging');
   const createStagingPath = (): string => path.join(stagingDirectory, randomUUID());
+  let isInitialized = false;
 
   return {
     async stage(key, body) {
@@ -42,9 +44,14 @@ export function createDiskStorage(rootDirectory: string): Storage {
 
       async function commit(): Promise<void> {
         const directory = path.dirname(resolveKey(key));
-        await mkdir(directory, { recursive: true });
+        const firstNewDirectory = await mkdir(directory, PRIVATE_DIRECTORY);
         await rename(stagingPath, resolveKey(key));
-        await Promise.all([syncDirectory(directory), syncDirectory(path.dirname(directory))]);
+        const changedDirectories = [
+          directory,
+          path.dirname(directory),
+          path.dirname(firstNewDirectory ?? directory),
+        ];
+        await Promise.all([...new Set(changedDirectories)].map(syncDirectory));
       }
       return { commit, discard };
     },
@@ -77,7 +84,9 @@ export function createDiskStorage(rootDirectory: string): Storage {
     },
 
     async checkHealth() {
-      await mkdir(stagingDirectory, { recursive: true, mode: 0o700 });
+      // Only at the start: later, a missing directory means an unmounted volume, and uploads must fail.
+      if (!isInitialized) await mkdir(stagingDirectory, PRIVATE_DIRECTORY);
+      isInitialized = true;
       const probePath = createStagingPath();
       try {
         await writeFile(probePath, 'probe');

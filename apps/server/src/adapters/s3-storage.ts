@@ -1,6 +1,7 @@
 import type { Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 import { NoSuchKey, NoSuchUpload, NotFound, paginateListObjectsV2, S3 } from '@aws-sdk/client-s3';
+import { pino } from 'pino';
 import type { StagedFile, Storage } from '../ports/storage';
 
 export interface S3Options {
@@ -13,8 +14,15 @@ export interface S3Options {
 }
 
 const HEALTH_PROBE_KEY = 'health-probe';
+/** A transfer moves at the pace of a phone or a browser. */
+const TRANSFER_IDLE_TIMEOUT_MS = 300_000;
+/** Commits and deletions run inside database transactions, so three attempts must end before those time out. */
+const COMMAND_IDLE_TIMEOUT_MS = 15_000;
 
-function createClient({ region, endpoint, accessKeyId, secretAccessKey }: S3Options): S3 {
+function createClient(
+  { region, endpoint, accessKeyId, secretAccessKey }: S3Options,
+  idleTimeoutMs: number,
+): S3 {
   // Each upload and download holds a socket at its client's pace; the SDK's default of 50 would queue the rest.
   const agentOptions = { maxSockets: Infinity };
   return new S3({
@@ -25,9 +33,11 @@ function createClient({ region, endpoint, accessKeyId, secretAccessKey }: S3Opti
     // The default checksum trailer is not supported by every compatible store.
     requestChecksumCalculation: 'WHEN_REQUIRED',
     responseChecksumValidation: 'WHEN_REQUIRED',
+    // Without a logger the SDK prints a plain line for every interrupted upload.
+    logger: pino({ enabled: false }),
     requestHandler: {
       connectionTimeout: 10_000,
-      socketTimeout: 300_000,
+      socketTimeout: idleTimeoutMs,
       httpAgent: agentOptions,
       httpsAgent: agentOptions,
     },
@@ -41,7 +51,7 @@ function ignoreMissingObject(error: unknown): null {
 
 /** A multipart upload of one part: its bytes are durable but invisible until the upload is completed. */
 async function stageObject(
-  client: S3,
+  { client, transferClient }: { client: S3; transferClient: S3 },
   Bucket: string,
   Key: string,
   body: Readable,
@@ -55,11 +65,11 @@ async function stageObject(
     if (!isCommitted) await client.abortMultipartUpload(upload).catch(ignoreMissingObject);
   }
 
-  // The SDK ignores an error of the body, and the store may accept the last byte before the body fails.
+  // The store may accept the last byte before the body fails its hash check, so both must succeed.
   const abortController = new AbortController();
   try {
     const [{ ETag }] = await Promise.all([
-      client.uploadPart(
+      transferClient.uploadPart(
         { ...upload, PartNumber: 1, Body: body, ContentLength: byteCount },
         { abortSignal: abortController.signal },
       ),
@@ -83,8 +93,10 @@ async function stageObject(
 }
 
 export function createS3Storage(options: S3Options): Storage {
-  const client = createClient(options);
+  const client = createClient(options, COMMAND_IDLE_TIMEOUT_MS);
+  const transferClient = createClient(options, TRANSFER_IDLE_TIMEOUT_MS);
   const Bucket = options.bucket;
+  let startTimeByUploadId = new Map<string | undefined, Date>();
 
   async function listKeys(directory: string): Promise<string[]> {
     const keys: string[] = [];
@@ -104,7 +116,7 @@ export function createS3Storage(options: S3Options): Storage {
   return {
     listKeys,
     deleteFile,
-    stage: (key, body, byteCount) => stageObject(client, Bucket, key, body, byteCount),
+    stage: (key, body, byteCount) => stageObject({ client, transferClient }, Bucket, key, body, byteCount),
 
     async getSize(Key) {
       const object = await client.headObject({ Bucket, Key }).catch(ignoreMissingObject);
@@ -113,7 +125,7 @@ export function createS3Storage(options: S3Options): Storage {
 
     async read(Key, range) {
       const Range = range && `bytes=${range.start}-${range.end}`;
-      const object = await client.getObject({ Bucket, Key, Range }).catch(ignoreMissingObject);
+      const object = await transferClient.getObject({ Bucket, Key, Range }).catch(ignoreMissingObject);
       return object && (object.Body as Readable);
     },
 
@@ -125,8 +137,15 @@ export function createS3Storage(options: S3Options): Storage {
     // One page of at most 1,000 uploads; the next run takes the rest.
     async discardStagedBefore(time) {
       const { Uploads = [] } = await client.listMultipartUploads({ Bucket });
-      for (const { Key, UploadId, Initiated } of Uploads) {
-        if (Initiated && Initiated < time)
+      // SeaweedFS omits `Initiated`, so there an upload's age counts from when this process first listed it.
+      startTimeByUploadId = new Map(
+        Uploads.map(({ UploadId, Initiated }) => [
+          UploadId,
+          Initiated ?? startTimeByUploadId.get(UploadId) ?? new Date(),
+        ]),
+      );
+      for (const { Key, UploadId } of Uploads) {
+        if (startTimeByUploadId.get(UploadId)! < time)
           await client.abortMultipartUpload({ Bucket, Key, UploadId }).catch(ignoreMissingObject);
       }
     },
