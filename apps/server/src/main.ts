@@ -6,5 +6,5 @@ import { exitOnStartupError } from './startup-error';
 const server = await createProductionOptions().then(startServer).catch(exitOnStartupError);
 closeOnSignal(server.close);
 
-const { logger, settings, sealKey } = server.dependencies;
-logger.info({ port: settings.PORT, server_key_id: sealKey.id }, 'server started');
+const { logger, sealKey } = server.dependencies;
+logger.info({ port: server.port, server_key_id: sealKey.id }, 'server started');

@@ -1,3 +1,4 @@
+import type { AddressInfo } from 'node:net';
 import { createDependencies } from './create-dependencies';
 import type { Dependencies, ServerOptions } from './dependencies';
 import { buildMetricsApp } from './features/status/metrics';
@@ -9,6 +10,8 @@ import { registerRoutes } from './register-routes';
 
 export interface RunningServer {
   dependencies: Dependencies;
+  /** The port in use, which differs from the setting when PORT is 0. */
+  port: number;
   /** Resolves once the running requests and jobs have finished. */
   close(): Promise<void>;
 }
@@ -34,5 +37,5 @@ export async function startServer(
     await Promise.all([drainRequests(app), drainRequests(metricsApp), worker.stop()]);
     await dependencies.database.destroy();
   }
-  return { dependencies, close };
+  return { dependencies, port: (app.server.address() as AddressInfo).port, close };
 }

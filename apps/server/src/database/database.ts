@@ -8,19 +8,25 @@ import type { PackTables } from './pack-tables';
 
 export interface Tables extends AccountTables, PackTables, BillingTables {
   users: UsersTable & UserPlanColumns;
+  job_heartbeats: { job_id: string; recorded_at: Date };
 }
 
 /** A connection pool or a transaction. */
 export type Database = Kysely<Tables>;
 
 const CONNECTION_TIMEOUT_MS = 20_000;
+/** Without it, a process that froze or lost its network would hold an account's lock for hours. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
-export function createPool(databaseUrl: string, size: number, logger: Logger): pg.Pool {
+function createPool(databaseUrl: string, size: number, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: size,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
   });
   // pg emits a lost connection on the pool while it is idle and on the client while it is in use.
   // Either event ends the process unless it has a listener.

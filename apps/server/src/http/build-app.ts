@@ -7,6 +7,7 @@ import type { Dependencies } from '../dependencies';
 import { ApiError } from './api-error';
 import type { App } from './app';
 import { dropStalledRequests } from './drop-stalled-requests';
+import { logRequests } from './log-requests';
 import { refuseUnsafeValues } from './refuse-unsafe-values';
 import { addSecurityHeaders } from './security-headers';
 import { sendError, toApiError } from './send-error';
@@ -58,19 +59,7 @@ export async function buildApp({
     return sendError(reply, apiError);
   });
 
-  app.addHook('onResponse', async ({ id, method, routeOptions }, { statusCode, elapsedTime }) => {
-    logger.info(
-      {
-        request_id: id,
-        method,
-        route: routeOptions.url,
-        status: statusCode,
-        duration_ms: Math.round(elapsedTime),
-      },
-      'request completed',
-    );
-  });
-
+  logRequests(app, logger);
   await addSecurityHeaders(app);
   dropStalledRequests(app, settings.UPLOAD_STALL_TIMEOUT_SECONDS);
   refuseUnsafeValues(app);

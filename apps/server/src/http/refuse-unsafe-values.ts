@@ -2,6 +2,7 @@ import { ApiError } from './api-error';
 import type { App } from './app';
 
 const MAX_NESTING_DEPTH = 16;
+const MAX_REPORTED_KEY_LENGTH = 64;
 
 function assertSafeValue(value: unknown, field: string, depth: number): void {
   if (typeof value === 'string') {
@@ -15,7 +16,7 @@ function assertSafeValue(value: unknown, field: string, depth: number): void {
     }
     for (const [key, child] of Object.entries(value)) {
       assertSafeValue(key, `a field name in ${field}`, depth);
-      assertSafeValue(child, `${field}.${key}`, depth + 1);
+      assertSafeValue(child, `${field}.${key.slice(0, MAX_REPORTED_KEY_LENGTH)}`, depth + 1);
     }
   }
 }

@@ -1,23 +1,46 @@
+import { setTimeout } from 'node:timers/promises';
 import {
   Logger as WorkerLogger,
   parseCronItems,
   run,
   runMigrations,
+  type Runner,
   type RunnerOptions,
+  type Task,
 } from 'graphile-worker';
 import { sql } from 'kysely';
 import type { Dependencies } from '../dependencies';
 import { cleanupJob } from '../features/files/cleanup-job';
 import { previewJob } from '../features/previews/preview-job';
 import { redactText } from '../logger';
-import type { Job } from './job';
+import { enqueueJob, type Job } from './job';
+import { HEARTBEAT_INTERVAL_MS, queueRecoveryJob, recordHeartbeat } from './queue-recovery-job';
 import { RETENTION_JOBS } from './retention-jobs';
 import { queueStartupJobs, SERVICE_JOBS } from './service-jobs';
 
-const JOBS: Job[] = [cleanupJob, previewJob, ...RETENTION_JOBS, ...SERVICE_JOBS];
+const JOBS: Job[] = [cleanupJob, previewJob, queueRecoveryJob, ...RETENTION_JOBS, ...SERVICE_JOBS];
 const JOB_CONCURRENCY = 4;
 /** An occurrence that fell into a downtime of up to a day runs at the next start. */
 const BACKFILL_PERIOD_MS = 24 * 60 * 60 * 1000;
+const RESTART_DELAY_MS = 1000;
+
+function createTask(dependencies: Dependencies, job: Job): Task {
+  const logger = dependencies.logger.child({ job: job.name });
+  return async (payload, { job: { id, attempts } }) => {
+    const heartbeatTimer = setInterval(() => {
+      recordHeartbeat(dependencies, id).catch((err: unknown) => logger.warn({ err }, 'job heartbeat failed'));
+    }, HEARTBEAT_INTERVAL_MS);
+    try {
+      await job.run(dependencies, payload);
+    } catch (err) {
+      logger.warn({ err, attempt: attempts }, 'job failed');
+      // The queue stores this message, and a failed job's row outlives the account.
+      throw new Error(redactText((err as Error).message), { cause: err });
+    } finally {
+      clearInterval(heartbeatTimer);
+    }
+  };
+}
 
 export function createRunnerOptions(dependencies: Dependencies): RunnerOptions {
   const { settings, logger } = dependencies;
@@ -28,14 +51,13 @@ export function createRunnerOptions(dependencies: Dependencies): RunnerOptions {
     noHandleSignals: true,
     // Only batched results are awaited at shutdown; an unbatched one can leave a finished job locked for hours.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
-    taskList: Object.fromEntries(
-      JOBS.map((job) => [job.name, (payload: unknown) => job.run(dependencies, payload)]),
-    ),
+    taskList: Object.fromEntries(JOBS.map((job) => [job.name, createTask(dependencies, job)])),
     // The metadata of a log entry holds the job's payload, so only its error is passed on.
     logger: new WorkerLogger(() => (level, message, metadata) => {
-      const [firstLine = ''] = message.split('\n');
-      if (level === 'error' || level === 'warning')
-        logger.warn({ err: metadata?.error }, redactText(firstLine));
+      const isLoggedByTask = metadata?.failure === true;
+      if ((level === 'error' || level === 'warning') && !isLoggedByTask) {
+        logger.warn({ err: metadata?.error }, redactText(message.split('\n')[0]!));
+      }
     }),
   };
 }
@@ -48,12 +70,43 @@ export async function migrateJobQueue(dependencies: Dependencies): Promise<void>
   });
 }
 
-export async function startWorker(dependencies: Dependencies): Promise<{ stop(): Promise<void> }> {
-  await queueStartupJobs(dependencies.database);
+function startRunner(dependencies: Dependencies): Promise<Runner> {
   const cronItems = JOBS.flatMap(({ name, schedule }) =>
     schedule
       ? [{ task: name, match: schedule, options: { jobKey: name, backfillPeriod: BACKFILL_PERIOD_MS } }]
       : [],
   );
   return run({ ...createRunnerOptions(dependencies), parsedCronItems: parseCronItems(cronItems) });
+}
+
+export async function startWorker(dependencies: Dependencies): Promise<{ stop(): Promise<void> }> {
+  const { database, logger } = dependencies;
+  await queueStartupJobs(database);
+  await enqueueJob(database, queueRecoveryJob, {}, { jobKey: queueRecoveryJob.name });
+  let runner = await startRunner(dependencies);
+  let isStopping = false;
+  // `stop` rejects if the runner has already stopped by itself.
+  const stopRunner = (): Promise<void> => runner.stop().catch(() => runner.promise);
+
+  // A runner stops for good when it cannot record a job's result, as during a database restart.
+  async function restartStoppedRunners(): Promise<void> {
+    await runner.promise;
+    while (!isStopping) {
+      await setTimeout(RESTART_DELAY_MS);
+      try {
+        runner = await startRunner(dependencies);
+        await (isStopping ? stopRunner() : runner.promise);
+      } catch (err) {
+        logger.warn({ err }, 'job runner restart failed');
+      }
+    }
+  }
+  const restartLoop = restartStoppedRunners();
+
+  return {
+    async stop() {
+      isStopping = true;
+      await Promise.all([stopRunner(), restartLoop]);
+    },
+  };
 }

@@ -1,33 +1,12 @@
-import { setTimeout } from 'node:timers/promises';
 import { timeResponseSchema } from '@photo-proof/api';
 import { trustDocumentSchema } from '@photo-proof/protocol';
-import { sql } from 'kysely';
 import * as z from 'zod';
 import type { Dependencies } from '../../dependencies';
-import { ApiError } from '../../http/api-error';
 import type { App } from '../../http/app';
 import { loadTrustDocument } from '../trust/trust-document';
+import { createHealthCheck } from './create-health-check';
 
-const HEALTH_TIMEOUT_MS = 5000;
 const tags = ['Server'];
-
-function resolvesInTime(probe: Promise<unknown>): Promise<boolean> {
-  const outcome = probe.then(
-    () => true,
-    () => false,
-  );
-  return Promise.race([outcome, setTimeout(HEALTH_TIMEOUT_MS, false, { ref: false })]);
-}
-
-async function checkHealth({ database, storage }: Dependencies): Promise<{ status: 'ok' }> {
-  const [isDatabaseUp, isStorageUp] = await Promise.all([
-    resolvesInTime(sql`select 1`.execute(database)),
-    resolvesInTime(storage.checkHealth()),
-  ]);
-  const failures = [!isDatabaseUp && 'database', !isStorageUp && 'storage'].filter(Boolean);
-  if (failures.length > 0) throw new ApiError('service_unavailable', `unavailable: ${failures.join(', ')}`);
-  return { status: 'ok' };
-}
 
 export function registerStatusRoutes(app: App, dependencies: Dependencies): void {
   app.get(
@@ -39,7 +18,7 @@ export function registerStatusRoutes(app: App, dependencies: Dependencies): void
         response: { 200: z.object({ status: z.literal('ok') }) },
       },
     },
-    () => checkHealth(dependencies),
+    createHealthCheck(dependencies),
   );
   app.get(
     '/time',

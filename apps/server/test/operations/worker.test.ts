@@ -1,0 +1,75 @@
+import { sql } from 'kysely';
+import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
+import { queueMail } from '../../src/features/mail/queue-mail';
+import { HEARTBEAT_INTERVAL_MS, queueRecoveryJob } from '../../src/jobs/queue-recovery-job';
+import { startWorker } from '../../src/jobs/worker';
+import { listLockWaiters, listQueuedJobs } from '../support/database-activity';
+import { useTestServer } from '../support/use-test-server';
+import { createUser } from '../support/users';
+
+const sendMail = vi.fn(async () => {});
+const server = useTestServer({ ports: { mailer: { sendMail } } });
+
+afterEach(async () => {
+  sendMail.mockReset();
+  await sql`truncate graphile_worker._private_jobs`.execute(server.database);
+});
+
+const waitUntil = (condition) => vi.waitUntil(condition, 30_000);
+const listMailJobs = () => listQueuedJobs(server.database, 'send_mail');
+
+async function queueReceipt() {
+  const { id, email } = await createUser(server);
+  await queueMail(server.database, { userId: id, to: email, subject: 'Receipt', text: 'Thank you.' });
+}
+
+/** Starts a worker and a mail job that runs until the returned function is called. */
+async function startLongJob() {
+  let finishJob;
+  sendMail.mockImplementationOnce(() => new Promise((resolve) => (finishJob = resolve)));
+  const worker = await startWorker(server.dependencies);
+  onTestFinished(() => {
+    finishJob();
+    return worker.stop();
+  });
+  await queueReceipt();
+  return waitUntil(() => finishJob);
+}
+
+test("the worker goes on after it loses its connection while recording a job's result", async () => {
+  const finishJob = await startLongJob();
+  await server.database.transaction().execute(async (transaction) => {
+    const [{ id }] = await listMailJobs();
+    await sql`select from graphile_worker._private_jobs where id = ${id} for update`.execute(transaction);
+    finishJob();
+    const pid = await waitUntil(async () => (await listLockWaiters(server.database))[0]);
+    await sql`select pg_terminate_backend(${pid})`.execute(transaction);
+    await waitUntil(() => server.logLines.some((line) => line.includes('Runner stopping')));
+  });
+
+  await queueReceipt();
+
+  await expect.poll(() => sendMail.mock.calls.length, { timeout: 30_000 }).toBe(2);
+});
+
+test('a long job of a live process is not taken for abandoned', async () => {
+  vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
+  onTestFinished(() => vi.useRealTimers());
+  await startLongJob();
+  server.clock.advance({ minutes: 10 });
+  vi.advanceTimersByTime(HEARTBEAT_INTERVAL_MS);
+  await waitUntil(() => server.database.selectFrom('job_heartbeats').selectAll().executeTakeFirst());
+
+  await queueRecoveryJob.run(server.dependencies);
+
+  expect(await listMailJobs()).toMatchObject([{ attempts: 1, locked_by: expect.any(String) }]);
+});
+
+test("the queue keeps no address from a failed job's error", async () => {
+  sendMail.mockRejectedValue(new Error('550 <ann@example.com> is unknown'));
+  await queueReceipt();
+
+  await server.runQueuedJobs();
+
+  expect(await listMailJobs()).toMatchObject([{ last_error: '550 [redacted] is unknown' }]);
+});
