@@ -10,7 +10,7 @@ import { getCapture, getVerdictRegion, readLayerStatuses, readVerdict } from './
 import { useBrowser } from './support/use-browser';
 
 const server = useTestServer({ trustSimulatedRoot: true });
-const { openReport } = useBrowser();
+const { createPage, openReport } = useBrowser();
 
 async function sealCaptures(captures) {
   return createSealedPack(await createUser(server), { captures });
@@ -66,33 +66,41 @@ describe('a capture', () => {
 });
 
 describe('a photo that did not fit in memory', () => {
-  const viewport = { width: 390, height: 600 };
   let pack;
   beforeAll(async () => {
-    const content = Buffer.concat([createPhoto()], 27_500_000);
+    const content = Buffer.concat([createPhoto()], 24_000_000);
     const largePhoto = { content, sha256: createHash('sha256').update(content).digest('hex') };
-    pack = await sealCaptures([largePhoto, largePhoto, largePhoto, largePhoto, {}]);
+    pack = await sealCaptures([...Array(6).fill(largePhoto), {}]);
   });
 
+  /** The first photo fills the cache of a pack this large, and the last one is off screen. */
+  async function openLargePack() {
+    const page = await createPage();
+    await page.setViewportSize({ width: 390, height: 400 });
+    await page.goto(pack.verifyUrl);
+    await readVerdict(page);
+    return page;
+  }
+
   test('is downloaded again when it scrolls into view', async () => {
-    const page = await openReport(pack.verifyUrl, { viewport });
+    const page = await openLargePack();
 
     await Promise.all([
-      page.waitForRequest('**/media/4'),
-      getCapture(page, 'Photo 5').scrollIntoViewIfNeeded(),
+      page.waitForRequest('**/media/6'),
+      getCapture(page, 'Photo 7').scrollIntoViewIfNeeded(),
     ]);
 
-    expect(await hashDisplayedBytes(getOriginal(page, 'Photo 5'))).toBe(pack.submission.captures[4].sha256);
+    expect(await hashDisplayedBytes(getOriginal(page, 'Photo 7'))).toBe(pack.submission.captures[6].sha256);
   });
 
   test('withdraws the verdict when the second download differs', async () => {
-    const page = await openReport(pack.verifyUrl, { viewport });
-    await page.route('**/media/4', (route) =>
+    const page = await openLargePack();
+    await page.route('**/media/6', (route) =>
       route.fulfill({ contentType: 'image/jpeg', body: createPhoto() }),
     );
 
-    await getCapture(page, 'Photo 5').scrollIntoViewIfNeeded();
-    await getCapture(page, 'Photo 5').getByText('Different from the sealed file').waitFor();
+    await getCapture(page, 'Photo 7').scrollIntoViewIfNeeded();
+    await getCapture(page, 'Photo 7').getByText('Different from the sealed file').waitFor();
 
     expect(await readVerdict(page)).toBe('failed');
   });

@@ -12,7 +12,7 @@ import { getVerdictRegion, readCaptureStatuses, readLayerStatuses, readVerdict }
 import { useBrowser } from './support/use-browser';
 
 const server = useTestServer({ trustSimulatedRoot: true });
-const { createPage, openReport } = useBrowser();
+const { createPage, openPage, openReport } = useBrowser();
 
 async function downloadBytes(url) {
   return Buffer.from((await server.request('GET', url)).bytes);
@@ -27,10 +27,8 @@ async function sealTwoPhotos() {
   };
 }
 
-async function openVerifier() {
-  const page = await createPage();
-  await page.goto(`${server.url}/verify`);
-  return page;
+function openVerifier() {
+  return openPage(`${server.url}/verify`);
 }
 
 function chooseZip(page, buffer) {
@@ -42,7 +40,8 @@ function chooseZip(page, buffer) {
 describe('/verify', () => {
   test('verifies a downloaded zip without sending any of it', async () => {
     const pack = await sealTwoPhotos();
-    const page = await openVerifier();
+    const page = await createPage();
+    await page.goto(`${server.url}/verify`);
     const requests = [];
     page.on('request', (request) => requests.push(`${request.method()} ${request.url()}`));
 

@@ -10,7 +10,7 @@ import { readVerdict } from './support/read-report';
 import { useBrowser } from './support/use-browser';
 
 const server = useTestServer({ trustSimulatedRoot: true });
-const { createPage, openReport } = useBrowser();
+const { createPage, openPage, openReport } = useBrowser();
 
 /** A collection with a pair, a video, a warning and a failure, and `text` in every field that users fill in. */
 async function shareMixedCollection(text) {
@@ -50,8 +50,7 @@ describe('accessibility', () => {
   );
 
   test('axe reports nothing on /verify', async () => {
-    const page = await createPage();
-    await page.goto(`${server.url}/verify`);
+    const page = await openPage(`${server.url}/verify`);
 
     expect(await findAxeViolations(page)).toEqual([]);
   });
@@ -93,7 +92,9 @@ test('markup in a name, title, note or caption stays text', async () => {
 test('offers the downloads in the paper size of the reader’s region', async () => {
   const { verifyUrl } = await createSealedPack(await createUser(server));
 
-  const page = await openReport(`${verifyUrl}/?utm_source=chat`, { locale: 'en-GB' });
+  const page = await createPage({ locale: 'en-GB' });
+  await page.goto(`${verifyUrl}/?utm_source=chat`);
+  await readVerdict(page);
 
   expect(await page.locator('#downloads li a').evaluateAll((links) => links.map(({ href }) => href))).toEqual(
     [

@@ -1,4 +1,6 @@
 import { truncate } from 'node:fs/promises';
+import { decodeBase64 } from '@photo-proof/protocol';
+import { createSimulatedTimestampAuthority } from '@photo-proof/protocol/dev/timestamp-authority';
 import { describe, expect, test } from 'vitest';
 import { changeStoredByte, createSealedPack, getStoredFilePath } from '../../server/test/support/packs';
 import { useTestServer } from '../../server/test/support/use-test-server';
@@ -17,6 +19,25 @@ const { createPage, openReport } = useBrowser();
 
 async function sealTwoPhotos(options) {
   return createSealedPack(await createUser(server), { captures: [{}, {}], ...options });
+}
+
+async function clickRetry(page) {
+  const button = getVerdictRegion(page).getByRole('button', { name: 'Retry' });
+  await button.click();
+  await button.waitFor({ state: 'detached' });
+}
+
+/** Resolves when Photo 1 has its result. The download of Photo 2 never ends. */
+async function openWithPendingDownload() {
+  const pack = await sealTwoPhotos();
+  // The clock belongs to the context.
+  const page = await createPage({});
+  await page.clock.install();
+  await page.route('**/media/1', () => {});
+  await Promise.all([page.waitForRequest('**/media/1'), page.goto(pack.verifyUrl)]);
+  await page.clock.fastForward(5000);
+  await getCapture(page, 'Photo 1').getByText('Unchanged').waitFor();
+  return page;
 }
 
 describe('verdict', () => {
@@ -81,12 +102,7 @@ describe('verdict', () => {
   });
 
   test('shows finished results, a marked preview and no verdict while a download is pending', async () => {
-    const pack = await sealTwoPhotos();
-    const page = await createPage();
-    await page.route('**/media/1', () => {});
-
-    await page.goto(pack.verifyUrl);
-    await getCapture(page, 'Photo 1').getByText('Unchanged').waitFor();
+    const page = await openWithPendingDownload();
 
     expect(await readCaptureStatuses(page)).toEqual(['unchanged', 'checking']);
     expect(await page.getByAltText('Unchecked preview of Photo 2').isVisible()).toBe(true);
@@ -121,13 +137,42 @@ describe('what could not be checked', () => {
   ])('is incomplete after %s and verified after Retry', async (_cause, failRequest) => {
     const pack = await sealTwoPhotos();
     const page = await createPage();
-    await page.route('**/media/1', failRequest, { times: 1 });
+    await page.route('**/media/1', failRequest);
 
     await page.goto(pack.verifyUrl);
     expect(await readVerdict(page)).toBe('incomplete');
-    await getVerdictRegion(page).getByRole('button', { name: 'Retry' }).click();
+    await page.unrouteAll();
+    await clickRetry(page);
 
     expect(await readVerdict(page)).toBe('verified');
+  });
+
+  test('is incomplete when a download stalls for 30 seconds', async () => {
+    const page = await openWithPendingDownload();
+
+    await page.clock.fastForward(30_000);
+
+    expect(await readVerdict(page)).toBe('incomplete');
+  });
+
+  test('has no verdict until the timestamp verifier loads', async () => {
+    const pack = await sealTwoPhotos();
+    const authority = createSimulatedTimestampAuthority();
+    const { body: packJson } = await server.request('GET', `${pack.verifyUrl}/pack.json`);
+    const { body: keysJson } = await server.request('GET', '/keys');
+    packJson.timestamp_tokens = [authority.issueToken(decodeBase64(packJson.server_sig))];
+    keysJson.timestamp_root_certificates = [authority.rootCertificate];
+    const page = await createPage();
+    await page.route('**/pack.json', (route) => route.fulfill({ json: packJson }));
+    await page.route('**/keys', (route) => route.fulfill({ json: keysJson }));
+    await page.route('**/assets/*timestamp*.js', (route) => route.abort(), { times: 1 });
+
+    await page.goto(pack.verifyUrl);
+    expect(await readVerdict(page)).toBe('unchecked');
+    await clickRetry(page);
+
+    expect(await readVerdict(page)).toBe('verified');
+    expect(await page.getByRole('main').innerText()).toContain('confirms that the seal existed by');
   });
 
   test('has no verdict until the trust document loads', async () => {
@@ -138,7 +183,7 @@ describe('what could not be checked', () => {
     await page.goto(pack.verifyUrl);
     expect(await readVerdict(page)).toBe('unchecked');
     await page.unrouteAll();
-    await getVerdictRegion(page).getByRole('button', { name: 'Retry' }).click();
+    await clickRetry(page);
 
     expect(await readVerdict(page)).toBe('verified');
   });

@@ -11,7 +11,7 @@ const DISPLAY_PRIORITY = 1;
 
 export interface FileCheck {
   bytes: number;
-  receivedBytes: ReadonlySignal<number>;
+  getReceivedBytes(): number;
   /** Of the latest complete read. While `original` is set, it is the digest of those bytes. */
   digest: ReadonlySignal<FileDigest | null>;
   original: ReadonlySignal<Original | null>;
@@ -35,7 +35,7 @@ export function createFileCheck(
   source: FileSource,
   { mime, queue, cache, onVerdictStale }: FileCheckOptions,
 ): FileCheck {
-  const receivedBytes = signal(0);
+  let receivedBytes = 0;
   const digest = signal<FileDigest | null>(null);
   const original = signal<Original | null>(null);
   const hasReadFailed = signal(false);
@@ -53,7 +53,7 @@ export function createFileCheck(
   function storeResult(result: HashResult): void {
     const hasChanged = digest.value !== null && digest.value.sha256 !== result.digest.sha256;
     digest.value = result.digest;
-    receivedBytes.value = source.bytes;
+    receivedBytes = source.bytes;
     original.value = result.content && cache.has(cacheEntry) ? createOriginal(result.content, mime) : null;
     if (hasChanged) onVerdictStale();
   }
@@ -62,8 +62,8 @@ export function createFileCheck(
     const isObsolete = digest.value !== null && retainCount.value === 0;
     if (isObsolete) return;
     try {
-      const request = { input: await source.openInput(), isContentNeeded: cache.admit(cacheEntry) };
-      const result = await hashInWorker(request, (byteCount) => (receivedBytes.value = byteCount));
+      const request = { isContentNeeded: cache.admit(cacheEntry), input: await source.openInput() };
+      const result = await hashInWorker(request, (byteCount) => (receivedBytes = byteCount));
       batch(() => storeResult(result));
     } catch (error) {
       console.warn(error);
@@ -105,7 +105,7 @@ export function createFileCheck(
 
   return {
     bytes: source.bytes,
-    receivedBytes,
+    getReceivedBytes: () => receivedBytes,
     digest,
     original,
     hasReadFailed,

@@ -2,7 +2,6 @@ import type { Bytes } from '@photo-proof/protocol';
 import type { RemoteFile } from './hash-messages';
 import { readBody } from './read-body';
 
-const IDLE_TIMEOUT_MS = 30_000;
 const PROGRESS_INTERVAL_MS = 250;
 
 interface DownloadOptions {
@@ -15,40 +14,23 @@ export async function downloadFile(
   file: RemoteFile,
   { allocateBuffer, onProgress }: DownloadOptions,
 ): Promise<Bytes> {
-  const controller = new AbortController();
-  let receivedBytes = 0;
-  let idleMs = 0;
-  const interval = setInterval(() => {
-    onProgress(receivedBytes);
-    idleMs += PROGRESS_INTERVAL_MS;
-    if (idleMs > IDLE_TIMEOUT_MS) controller.abort();
-  }, PROGRESS_INTERVAL_MS);
-
-  try {
-    const response = await fetch(file.url, { cache: 'no-store', priority: 'low', signal: controller.signal });
-    // A captive portal answers 200 with its own page.
-    if (
-      response.status !== 200 ||
-      !response.body ||
-      response.headers.get('content-type')?.startsWith('text/html')
-    ) {
-      throw new Error(`response with status ${response.status} is not a media file`);
-    }
-    const expectedBytes = getBodyLength(response.headers) ?? file.sealedBytes;
-    const content = await readBody(response.body, allocateBuffer(expectedBytes + 1), (byteCount) => {
-      receivedBytes = byteCount;
-      idleMs = 0;
-    });
-    if (content.length !== expectedBytes) {
-      throw new Error(`received ${content.length} bytes, expected ${expectedBytes}`);
-    }
-    return content;
-  } catch (error) {
-    controller.abort();
-    throw error;
-  } finally {
-    clearInterval(interval);
+  const { status, headers, body } = await fetch(file.url, { cache: 'no-store', priority: 'low' });
+  // A captive portal answers 200 with its own page.
+  if (status !== 200 || !body || headers.get('content-type')?.startsWith('text/html')) {
+    throw new Error(`response with status ${status} is not a media file`);
   }
+
+  const expectedBytes = getBodyLength(headers) ?? file.sealedBytes;
+  let reportedAt = performance.now();
+  const content = await readBody(body, allocateBuffer(expectedBytes + 1), (receivedBytes) => {
+    if (performance.now() - reportedAt < PROGRESS_INTERVAL_MS) return;
+    reportedAt = performance.now();
+    onProgress(receivedBytes);
+  });
+  if (content.length !== expectedBytes) {
+    throw new Error(`received ${content.length} bytes, expected ${expectedBytes}`);
+  }
+  return content;
 }
 
 /** Null if a proxy has removed Content-Length, or has made it the length of a compressed body. */

@@ -34,6 +34,11 @@ export function PackReport({ check }: { check: PackCheck }): JSX.Element {
             </Disclosure>
           </div>
         )}
+        {report && (
+          <div class="print-only">
+            <TrustBasis report={report} />
+          </div>
+        )}
       </Section>
       <Section title="About this pack">
         <div class="about">

@@ -5,6 +5,7 @@ import type { Verification, VerificationState } from '../checking/verification';
 import { formatMegabytes } from '../ui/format-numbers';
 import { STATUS_STYLES, type StatusName } from '../ui/status';
 import { Cautions } from './cautions';
+import { ReadProgress } from './read-progress';
 
 interface VerdictText {
   status: StatusName;
@@ -76,17 +77,7 @@ function VerdictControls({ verification }: { verification: Verification }): JSX.
   const files = verification.packs.value.flatMap((check) => [...check.files.values()]);
   const totalBytes = files.reduce((sum, file) => sum + file.bytes, 0);
 
-  if (phase === 'checking') {
-    const receivedBytes = files.reduce((sum, file) => sum + file.receivedBytes.value, 0);
-    return (
-      <div class="progress">
-        <progress aria-label="Originals read" max={totalBytes || 1} value={receivedBytes} />
-        <span class="label">
-          {totalBytes > 0 ? `${formatMegabytes(receivedBytes)} of ${formatMegabytes(totalBytes)}` : 'Loading'}
-        </span>
-      </div>
-    );
-  }
+  if (phase === 'checking') return <ReadProgress files={files} totalBytes={totalBytes} />;
   if (phase === 'awaiting_consent') {
     return (
       <button type="button" class="button primary" onClick={verification.giveConsent}>

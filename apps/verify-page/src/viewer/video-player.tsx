@@ -29,8 +29,9 @@ export function VideoPlayer({
   function handleMetadata(video: HTMLVideoElement): void {
     // For a codec that it lacks, Chromium reports no error and a width of 0.
     if (display.originalUrl) display.setLoadState(video.videoWidth > 0 ? 'loaded' : 'undecodable');
-    video.currentTime = playbackRef.current.currentTime;
-    if (!playbackRef.current.paused) video.play().catch(console.warn);
+    const { currentTime, paused } = playbackRef.current;
+    if (currentTime > 0) video.currentTime = currentTime;
+    if (!paused) video.play().catch(console.warn);
   }
 
   return (

@@ -12,8 +12,8 @@
   .screen-only,
   .button,
   .viewer[open],
-  .disclosure:not([open]),
-  .disclosures:not(:has([open])) {
+  .disclosure:first-child,
+  .disclosures:not(:has(.checks)) {
     display: none;
   }
 
@@ -34,6 +34,7 @@
   .pairs li,
   .layers,
   .about,
+  .trust-basis,
   .checks li {
     break-inside: avoid;
   }
@@ -47,6 +48,16 @@
     grid-template-columns: repeat(2, minmax(0, 1fr));
   }
 
+  .frame {
+    aspect-ratio: 5 / 3;
+  }
+
+  .trust-basis {
+    grid-template-columns: repeat(3, minmax(0, 1fr));
+    border: 1px solid var(--rule);
+  }
+
+  .frame.photo,
   .verdict-icon,
   .badge,
   .play {
