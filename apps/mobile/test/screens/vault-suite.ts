@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { interceptCalls } from '../support/port-calls';
 import { createSealedPack, createUser, expirePack, setPackExpiry } from '../support/test-server';
 import { waitUntil } from '../support/wait-until';
 import { renderSignedInApp } from './support/render-app';
@@ -41,6 +42,24 @@ describe('Vault', () => {
     fireEvent(await screen.findByTestId('vault-list'), 'refresh');
 
     expect(await screen.findByText('Roof')).toBeVisible();
+  });
+
+  test('loads the next page at the end of the list', async () => {
+    const { phone, user, app } = await renderVault();
+    await createSealedPack(user, { title: 'Older' });
+    await createSealedPack(user, { title: 'Newer' });
+    interceptCalls(phone, /^GET \/packs$/, ({ args: [request] }) => {
+      const url = new URL(request.url);
+      url.searchParams.set('limit', '1');
+      return fetch(url.href, { headers: request.headers });
+    });
+    await app.vault.refresh();
+    await screen.findByText('Newer');
+    expect(screen.queryByText('Older')).toBeNull();
+
+    fireEvent(screen.getByTestId('vault-list'), 'endReached');
+
+    expect(await screen.findByText('Older')).toBeVisible();
   });
 
   test('opens the pack of a pressed expiry alert', async () => {

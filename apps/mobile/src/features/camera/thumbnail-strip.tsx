@@ -38,7 +38,7 @@ export const ThumbnailStrip = observer(function ThumbnailStrip({
           maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}
           style={styles.hint}
         >
-          Captures appear here. Tap one to caption or discard it.
+          Tap a capture here to caption or discard it.
         </Text>
       </View>
     );

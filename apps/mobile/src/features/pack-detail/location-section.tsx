@@ -42,5 +42,5 @@ export function LocationSection({
 
 const useStyles = createStylesHook((colors) => ({
   map: { width: '100%', aspectRatio: 5 / 3, backgroundColor: colors.accentSurface },
-  dimmed: { opacity: 0.75 },
+  dimmed: { opacity: 0.88 },
 }));

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { formatDateTime } from '../../ui/format-dates';
 import { Icon, type IconName } from '../../ui/icon';
 import { Row } from '../../ui/row';
 import { StatusLabel, type Status } from '../../ui/status-label';
@@ -11,7 +12,8 @@ interface PackRowProps {
   placeholderIcon: IconName;
   collectionName?: string;
   title: string;
-  summary: string;
+  contents: string;
+  time: string;
   status: Status;
   /** Where, or until when, the pack is kept. */
   retention: string;
@@ -25,7 +27,8 @@ export function PackRow({
   placeholderIcon,
   collectionName,
   title,
-  summary,
+  contents,
+  time,
   status,
   retention,
   retentionIcon,
@@ -44,10 +47,15 @@ export function PackRow({
       <Text variant="strong" numberOfLines={2}>
         {title}
       </Text>
-      <Text variant="secondary" color="textMuted">
-        {summary}
-      </Text>
-      <View style={styles.statuses}>
+      <View style={styles.line}>
+        <Text variant="secondary" color="textMuted">
+          {contents}
+        </Text>
+        <Text variant="secondary" color="textMuted">
+          {formatDateTime(time)}
+        </Text>
+      </View>
+      <View style={styles.line}>
         <StatusLabel {...status} />
         <View style={styles.retention}>
           {retentionIcon && <Icon name={retentionIcon} color="caution" size={14} />}
@@ -66,7 +74,7 @@ export function PackRow({
 
 const styles = StyleSheet.create({
   thumbnail: { width: 72, height: 72, alignSelf: 'flex-start' },
-  statuses: {
+  line: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

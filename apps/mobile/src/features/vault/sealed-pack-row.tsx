@@ -2,7 +2,7 @@ import { EXPIRES_SOON_DAYS } from '@photo-proof/api';
 import { memo, type ReactNode } from 'react';
 import { useAppNavigation } from '../../navigation/routes';
 import { useServices } from '../../services-context';
-import { formatDate, formatDateTime } from '../../ui/format-dates';
+import { formatDate } from '../../ui/format-dates';
 import { formatCaptureCounts } from '../../ui/format-quantities';
 import { UNTITLED_PACK } from '../../ui/pack-text';
 import { PackRow } from './pack-row';
@@ -34,7 +34,8 @@ export const SealedPackRow = memo(function SealedPackRow({
         thumbnailUri={null}
         placeholderIcon="clock"
         title="Expired pack"
-        summary={`Sealed ${formatDateTime(pack.sealed_at)}`}
+        contents="Erased"
+        time={pack.sealed_at}
         status={{ tone: 'neutral', icon: 'dash', label: 'Expired' }}
         retention={`Kept until ${expiryDate}`}
         onPress={openPack}
@@ -47,7 +48,8 @@ export const SealedPackRow = memo(function SealedPackRow({
       placeholderIcon={pack.photo_count > 0 ? 'photo' : 'video'}
       collectionName={isCollectionHidden ? undefined : pack.collection?.name}
       title={pack.title ?? UNTITLED_PACK}
-      summary={`${formatCaptureCounts(pack.photo_count, pack.video_count)} · ${formatDateTime(pack.sealed_at)}`}
+      contents={formatCaptureCounts(pack.photo_count, pack.video_count)}
+      time={pack.sealed_at}
       status={{ tone: 'pass', icon: 'check', label: 'Sealed' }}
       retention={`Expires ${expiryDate}`}
       retentionIcon={expiresSoon ? 'clock' : undefined}

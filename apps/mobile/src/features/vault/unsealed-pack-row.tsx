@@ -2,7 +2,6 @@ import { observer } from 'mobx-react-lite';
 import type { ReactNode } from 'react';
 import { useAppNavigation } from '../../navigation/routes';
 import { useUserServices } from '../../services-context';
-import { formatDateTime } from '../../ui/format-dates';
 import { formatCaptureCounts } from '../../ui/format-quantities';
 import { UNTITLED_PACK } from '../../ui/pack-text';
 import { getUnsealedStatus } from '../sealing/sealing-text';
@@ -26,7 +25,8 @@ export const UnsealedPackRow = observer(function UnsealedPackRow({
       placeholderIcon="camera"
       collectionName={isCollectionHidden ? undefined : collections.findForPack(pack.id)?.name}
       title={pack.title ?? UNTITLED_PACK}
-      summary={`${formatCaptureCounts(pack.photoCount, pack.videoCount)} · ${formatDateTime(pack.capturedStart)}`}
+      contents={formatCaptureCounts(pack.photoCount, pack.videoCount)}
+      time={pack.capturedStart}
       status={getUnsealedStatus(pack, sealingQueue.getProgress(pack.id))}
       retention="Only on this phone"
       retentionIcon="phone"

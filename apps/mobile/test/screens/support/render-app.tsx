@@ -4,6 +4,8 @@ import { createApp } from '../../../src/create-app';
 import { createSignedInPhone, startApp } from '../../support/simulated-phone';
 
 configure({ asyncUtilTimeout: 20_000 });
+// React records a stack for every element, and Jest has raised the depth to 100 frames.
+Error.stackTraceLimit = 5;
 
 // The stores change whenever the real server answers, which no act() call can enclose.
 beforeEach(() => {
