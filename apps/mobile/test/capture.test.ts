@@ -104,6 +104,16 @@ describe('the shutter', () => {
     expect([camera.error, listOriginalPaths(phone)]).toEqual(['file_too_large', []]);
   });
 
+  test('reports a write error as a storage failure, not a camera failure', async () => {
+    const { app, phone } = await createSignedInPhone();
+    const { camera } = await openCamera(app);
+    interceptNextCall(phone, 'files.write', failCall);
+
+    await camera.capturePhoto();
+
+    expect(camera.error).toBe('save_failed');
+  });
+
   test('does not count a photo that the camera failed to take', async () => {
     const { app, phone } = await createSignedInPhone();
     const { camera } = await openCamera(app);

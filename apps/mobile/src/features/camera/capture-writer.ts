@@ -1,5 +1,6 @@
 import { MAX_FILE_BYTES, PROFILE_LIMITS, VIDEO_DURATION_TOLERANCE_MS } from '@photo-proof/api';
 import { encodeCaptureMessage, TEXT_LIMITS } from '@photo-proof/protocol/signing';
+import { KeyedQueue } from '../../concurrency/keyed-queue';
 import {
   deleteCapture,
   type FileFields,
@@ -16,6 +17,7 @@ import { cleanText } from '../../text/clean-text';
 import type { DeviceKeyStore } from '../device-keys/device-key-store';
 import type { UnsealedPack } from '../sealing/unsealed-pack';
 import type { ImageCache } from '../vault/image-cache';
+import { readFileFields } from './read-file-fields';
 
 interface Stores {
   deviceKey: DeviceKeyStore;
@@ -33,7 +35,7 @@ export class CaptureWriter {
   readonly #ports: Ports;
   readonly #stores: Stores;
   readonly #pack: UnsealedPack;
-  readonly #lastOperationByIndex = new Map<number, Promise<void>>();
+  readonly #queue = new KeyedQueue();
 
   constructor(ports: Ports, stores: Stores, pack: UnsealedPack) {
     this.#ports = ports;
@@ -45,7 +47,7 @@ export class CaptureWriter {
     const { camera, database, files } = this.#ports;
     return this.#write(capture, async () => {
       const [bytes] = await Promise.all([
-        camera.takePhoto(),
+        camera.takePhoto().catch(rethrowCameraError),
         insertCapture(database, this.#pack.id, capture),
       ]);
       const { sha256, byteCount } = await files.write(this.#pack.getFilePath(capture), bytes);
@@ -56,7 +58,7 @@ export class CaptureWriter {
   writeVideo(capture: StoredCapture, record: (path: FilePath) => Promise<void>): Promise<void> {
     return this.#write(capture, async () => {
       await insertCapture(this.#ports.database, this.#pack.id, capture);
-      await record(this.#pack.getFilePath(capture));
+      await record(this.#pack.getFilePath(capture)).catch(rethrowCameraError);
       return null;
     });
   }
@@ -75,7 +77,7 @@ export class CaptureWriter {
 
   /** Rejects if an operation that is under way fails. */
   async waitUntilIdle(): Promise<void> {
-    await Promise.all(this.#lastOperationByIndex.values());
+    await this.#queue.waitUntilIdle();
   }
 
   /** Signs each capture that was interrupted before its signature. */
@@ -84,7 +86,7 @@ export class CaptureWriter {
       this.#pack.captures.map(({ index }) =>
         this.#enqueue(index, async (capture) => {
           if (capture.signedFile) return;
-          const file = await this.#readFile(capture);
+          const file = await readFileFields(this.#ports.files, this.#pack, capture);
           await (file ? this.#sign(capture, file) : this.#erase(capture));
         }),
       ),
@@ -96,25 +98,13 @@ export class CaptureWriter {
     return this.#enqueue(capture.index, async () => {
       const createdFile = await createFile().catch(async (error: unknown) => {
         await this.#abandon(capture);
-        if (hasErrorCode(error, 'storage_full')) throw error;
-        throw new AppError('capture_failed', `capture ${capture.index} produced no file`, { cause: error });
+        throw error;
       });
-      const file = createdFile ?? (await this.#readFile(capture));
+      const file = createdFile ?? (await readFileFields(this.#ports.files, this.#pack, capture));
       if (file) return this.#sign(capture, file);
       await this.#abandon(capture);
       throw new AppError('capture_failed', `capture ${capture.index} is not a playable video`);
     });
-  }
-
-  /** Null if the file is missing or is a video that was never closed. */
-  async #readFile(capture: StoredCapture): Promise<FileFields | null> {
-    const { files } = this.#ports;
-    const path = this.#pack.getFilePath(capture);
-    if (!(await files.exists(path))) return null;
-    const durationMs = capture.kind === 'video' ? await files.getVideoDurationMs(path) : null;
-    if (capture.kind === 'video' && durationMs === null) return null;
-    const { sha256, byteCount } = await files.syncAndHash(path);
-    return { sha256, bytes: byteCount, duration_ms: durationMs };
   }
 
   async #sign(capture: StoredCapture, file: FileFields): Promise<void> {
@@ -174,18 +164,16 @@ export class CaptureWriter {
     await this.#stores.images.delete(this.#pack.getThumbnailPath(capture.index));
   }
 
-  /** The first operation on a capture starts synchronously. One on a removed capture is skipped. */
+  /** An operation on a capture that has been removed is skipped. */
   #enqueue(index: number, operate: (capture: StoredCapture) => Promise<void>): Promise<void> {
-    const run = async (): Promise<void> => {
+    return this.#queue.enqueue(index, async () => {
       const capture = this.#pack.findCapture(index);
       if (capture) await operate(capture);
-    };
-    const operation: Promise<void> = (this.#lastOperationByIndex.get(index)?.then(run, run) ?? run()).finally(
-      () => {
-        if (this.#lastOperationByIndex.get(index) === operation) this.#lastOperationByIndex.delete(index);
-      },
-    );
-    this.#lastOperationByIndex.set(index, operation);
-    return operation;
+    });
   }
+}
+
+function rethrowCameraError(error: unknown): never {
+  if (hasErrorCode(error, 'storage_full')) throw error;
+  throw new AppError('capture_failed', 'the camera produced no file', { cause: error });
 }

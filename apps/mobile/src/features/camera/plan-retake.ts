@@ -78,7 +78,7 @@ async function listJobPacks(stores: Stores, packId: string): Promise<PackDetail[
 async function listLaterPackIds({ collections, packCache }: Stores, packId: string): Promise<string[]> {
   const collectionId = collections.findForPack(packId)?.id;
   if (!collectionId) return [];
-  await waitBriefly(Promise.all([collections.refresh(), collections.loadDetail(collectionId)]));
+  await waitForRefresh(Promise.all([collections.refresh(), collections.loadDetail(collectionId)]));
   const memberIds = packCache.summaries
     .filter((pack) => pack.state === 'sealed' && collections.findForPack(pack.id)?.id === collectionId)
     .map((pack) => pack.id)
@@ -89,11 +89,11 @@ async function listLaterPackIds({ collections, packCache }: Stores, packId: stri
 async function getFreshOrCachedDetail(packCache: PackCache, packId: string): Promise<PackDetail | null> {
   await packCache.loadDetail(packId);
   const refresh = Promise.allSettled([packCache.fetchDetail(packId)]);
-  await (packCache.findDetail(packId) ? waitBriefly(refresh) : refresh);
+  await (packCache.findDetail(packId) ? waitForRefresh(refresh) : refresh);
   return packCache.findDetail(packId);
 }
 
-async function waitBriefly(refresh: Promise<unknown>): Promise<void> {
+async function waitForRefresh(refresh: Promise<unknown>): Promise<void> {
   await Promise.allSettled([withTimeout(refresh, REFRESH_TIMEOUT_MS)]);
 }
 

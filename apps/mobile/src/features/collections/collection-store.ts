@@ -5,18 +5,17 @@ import {
   type Link,
   MAX_NAME_LENGTH,
 } from '@photo-proof/api';
-import { actionBound, computed, makeObservable, observable, observableRef, runInAction } from 'mobx';
+import { actionBound, computed, makeObservable } from 'mobx';
 import pLimit from 'p-limit';
 import { coalesceCalls } from '../../concurrency/coalesce-calls';
 import type { CollectionAssignment } from '../../database/collection-assignments';
-import { saveCollections } from '../../database/users';
 import { AppError, ignoreErrorCode } from '../../errors/app-error';
 import { reportError } from '../../errors/report-error';
 import { cleanText } from '../../text/clean-text';
 import type { UserContext } from '../session/user-context';
 import type { PackCache } from '../vault/pack-cache';
 import { AssignmentOutbox } from './assignment-outbox';
-import { sendAssignment } from './send-assignment';
+import { CollectionReplica } from './collection-replica';
 
 export interface CollectionOption {
   id: string;
@@ -40,13 +39,12 @@ interface CollectionNotice {
 }
 
 export class CollectionStore {
-  summaries: CollectionSummary[] = [];
-  isStale = false;
   /** Fetches the list and adds the sealed packs that are waiting for it. Never rejects. */
-  readonly refresh = coalesceCalls(() => this.#runExclusively(() => this.#synchronize()));
+  readonly refresh = coalesceCalls(() => this.#runExclusively(() => this.#replica.synchronize()));
   readonly #context: UserContext;
   readonly #packCache: PackCache;
   readonly #outbox: AssignmentOutbox;
+  readonly #replica: CollectionReplica;
   /** Keeps a list that was requested before a change from overwriting that change. */
   readonly #runExclusively = pLimit(1);
 
@@ -54,10 +52,8 @@ export class CollectionStore {
     this.#context = context;
     this.#packCache = packCache;
     this.#outbox = new AssignmentOutbox(context);
-    this.summaries = summaries;
+    this.#replica = new CollectionReplica(context, packCache, this.#outbox, summaries);
     makeObservable(this, {
-      summaries: observableRef,
-      isStale: observable,
       options: computed,
       notices: computed,
       assign: actionBound,
@@ -69,6 +65,14 @@ export class CollectionStore {
       rename: actionBound,
       delete: actionBound,
     });
+  }
+
+  get summaries(): CollectionSummary[] {
+    return this.#replica.summaries;
+  }
+
+  get isStale(): boolean {
+    return this.#replica.isStale;
   }
 
   /** The collections that exist only on this phone, then the server's. */
@@ -86,9 +90,8 @@ export class CollectionStore {
     );
   }
 
-  /** A pack is added only after its seal, so a collection can never hold a seal up. */
   get unsentAssignments(): CollectionAssignment[] {
-    return this.#outbox.pending.filter(({ packId }) => this.#packCache.findSummary(packId));
+    return this.#replica.unsentAssignments;
   }
 
   load(): Promise<void> {
@@ -111,7 +114,7 @@ export class CollectionStore {
       packId,
       collectionId: option.id,
       collectionName: option.name,
-      isNewCollection: !option.isOnServer && !this.#findSummary(option.id),
+      isNewCollection: !option.isOnServer && !this.#replica.findSummary(option.id),
       isLinkAcknowledged: option.hasLiveLink,
       refusalCode: null,
     });
@@ -144,7 +147,7 @@ export class CollectionStore {
   }
 
   async loadDetail(id: string): Promise<CollectionDetail> {
-    if (!this.#findSummary(id)) await this.#runExclusively(() => this.#createIfNew(id));
+    if (!this.#replica.findSummary(id)) await this.#runExclusively(() => this.#replica.createIfNew(id));
     const detail = await this.#context.api.getCollection(id);
     const formerPacks = this.#packCache.summaries.filter(
       (pack) => pack.collection?.id === id && !detail.packs.some((member) => member.id === pack.id),
@@ -157,7 +160,7 @@ export class CollectionStore {
   /** The link is meant for the whole collection, including the packs that this phone has yet to add. */
   async createLink(id: string, request: CollectionLinkRequest): Promise<Link> {
     const link = await this.#runExclusively(async () => {
-      await this.#createIfNew(id);
+      await this.#replica.createIfNew(id);
       const createdLink = await this.#context.api.createCollectionLink(id, request);
       await this.#outbox.updatePending(id, { isLinkAcknowledged: true });
       return createdLink;
@@ -173,7 +176,7 @@ export class CollectionStore {
   }
 
   rename(id: string, name: string): Promise<void> {
-    return this.#change(() => this.#putCollection(id, cleanName(name)));
+    return this.#change(() => this.#replica.putCollection(id, cleanName(name)));
   }
 
   /** Keeps the packs. */
@@ -181,7 +184,7 @@ export class CollectionStore {
     return this.#change(async () => {
       await ignoreErrorCode('collection_not_found', this.#context.api.deleteCollection(id));
       for (const { packId } of this.#outbox.listPending(id)) await this.#outbox.remove(packId);
-      await this.#setSummaries(this.summaries.filter((summary) => summary.id !== id));
+      await this.#replica.setSummaries(this.summaries.filter((summary) => summary.id !== id));
     });
   }
 
@@ -190,57 +193,8 @@ export class CollectionStore {
     void this.refresh();
   }
 
-  async #synchronize(): Promise<void> {
-    const { api, ports } = this.#context;
-    try {
-      await this.#setSummaries(await api.listCollections());
-      const assignments = this.unsentAssignments;
-      for (const assignment of assignments) await this.#deliver(assignment);
-      if (assignments.length > 0) await this.#setSummaries(await api.listCollections());
-      runInAction(() => (this.isStale = false));
-    } catch (error) {
-      runInAction(() => (this.isStale = true));
-      reportError(ports, 'sync_collections', error);
-    }
-  }
-
-  async #deliver(assignment: CollectionAssignment): Promise<void> {
-    const { packId, collectionId } = assignment;
-    await this.#createIfNew(collectionId);
-    const refusalCode = await sendAssignment(this.#context.api, assignment, this.#findSummary(collectionId));
-    await this.#packCache.fetchDetail(packId);
-    // The user may have chosen another collection during the requests.
-    if (this.#outbox.findPending(packId)?.collectionId !== collectionId) return;
-    await (refusalCode ? this.#outbox.put({ ...assignment, refusalCode }) : this.#outbox.remove(packId));
-  }
-
-  async #createIfNew(id: string): Promise<void> {
-    const assignment = this.#outbox.listPending(id).find(({ isNewCollection }) => isNewCollection);
-    if (assignment) await this.#putCollection(id, this.#findSummary(id)?.name ?? assignment.collectionName);
-  }
-
-  async #putCollection(id: string, name: string): Promise<void> {
-    const summary = await this.#context.api.putCollection(id, name);
-    await this.#setSummaries([summary, ...this.summaries.filter((other) => other.id !== id)]);
-    await this.#outbox.updatePending(id, { collectionName: name, isNewCollection: false });
-  }
-
-  /** Also carries renames and deletions over to the cached packs. */
-  async #setSummaries(summaries: CollectionSummary[]): Promise<void> {
-    const namesById = new Map(summaries.map(({ id, name }) => [id, name]));
-    const changedCollections = this.summaries.filter(({ id, name }) => namesById.get(id) !== name);
-    runInAction(() => (this.summaries = summaries));
-    for (const { id } of changedCollections)
-      await this.#packCache.setCollectionName(id, namesById.get(id) ?? null);
-    await saveCollections(this.#context.ports.database, this.#context.userId, summaries);
-  }
-
-  #findSummary(id: string): CollectionSummary | undefined {
-    return this.summaries.find((summary) => summary.id === id);
-  }
-
   #toOption(id: string, fallbackName: string): CollectionOption {
-    const summary = this.#findSummary(id);
+    const summary = this.#replica.findSummary(id);
     return {
       id,
       name: summary?.name ?? fallbackName,
