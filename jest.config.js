@@ -3,10 +3,11 @@ import { fileURLToPath } from 'node:url';
 // Keeps Node's fetch, so that tests make real HTTP requests. Expo's fetch needs its native module.
 process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 
-// Prefixes of the packages that ship only ES modules, Flow or TypeScript.
-const transformedPackages = [
-  '@?react-native',
-  '@?expo',
+// Prefixes of the packages that need Flow or Expo's Babel plugins.
+const babelPackages = ['@?react-native', '@?expo'];
+// Prefixes of the packages that ship plain ES modules or TypeScript, which esbuild transforms faster.
+const esbuildPackages = [
+  'react-native-',
   '@react-navigation',
   'standard-navigation',
   'lucide-react-native',
@@ -33,6 +34,8 @@ export default {
   // Its package exports only an `import` condition, which Jest's CommonJS resolver does not match.
   moduleNameMapper: { '^canonicalize$': fileURLToPath(import.meta.resolve('canonicalize')) },
   transform: {
+    [`/node_modules/(${esbuildPackages.join('|')}).*\\.(mjs|[jt]sx?)$`]:
+      '<rootDir>/apps/mobile-dev/test/support/esbuild-transformer.mjs',
     '\\.(mjs|[jt]sx?)$': [
       'babel-jest',
       {
@@ -43,5 +46,5 @@ export default {
       },
     ],
   },
-  transformIgnorePatterns: [`/node_modules/(?!${transformedPackages.join('|')})`],
+  transformIgnorePatterns: [`/node_modules/(?!${[...babelPackages, ...esbuildPackages].join('|')})`],
 };

@@ -66,6 +66,14 @@ describe('signing in', () => {
     expect(session.status).toBe('signed_in');
   });
 
+  test('with a new Google account registers a device key', async () => {
+    const { session } = await startApp(await createFakePhone());
+
+    await session.signInWithGoogle({ id_token: `fake-google:${crypto.randomUUID()}@gmail.com` });
+
+    expect(session.current.deviceKey.fingerprint).toMatch(/^[0-9a-f]{64}$/);
+  });
+
   test.each([
     [{}, 'invalid_credentials'],
     [{ isOnline: false }, 'network_error'],
@@ -141,6 +149,18 @@ describe('an expired session', () => {
     expect((await waitForSeal(session.current, pack.id)).verdict).toBe('verified');
   });
 
+  test('seals its pending pack after a password reset', async () => {
+    const { app, session, user } = await createSignedInPhone();
+    await endSessions(user);
+    const pack = await waitForError(app, await finishPack(app));
+    await session.requestPasswordReset(user.email);
+
+    const code = await readMailedCode(user.email);
+    await session.confirmPasswordReset({ email: user.email, code, password: 'new-password' });
+
+    expect((await waitForSeal(app, pack.id)).verdict).toBe('verified');
+  });
+
   test('is the only effect of unreadable secure storage', async () => {
     const { phone } = await createSignedInPhone();
     interceptCalls(phone, 'secureStorage.getItem', failCall);
@@ -203,7 +223,7 @@ describe('signing out', () => {
 
 describe('deleting the account', () => {
   test('leaves nothing of it on the phone', async () => {
-    const { app, phone, session } = await createSignedInPhone();
+    const { app, phone, session } = await createSignedInPhone({ downloadsMaps: true });
     const { id } = await sealNewPack(app, { collection: { id: null, name: 'Unit 4B' } });
     await openCamera(app, { photoCount: 1 });
     const packDetail = app.getPackDetail(id);

@@ -164,7 +164,7 @@ describe('an offline search', () => {
 
 describe('Pack Detail', () => {
   test('of a pack sealed on this phone opens offline with its thumbnail and map', async () => {
-    const { app, phone } = await createSignedInPhone();
+    const { app, phone } = await createSignedInPhone({ downloadsMaps: true });
     const { id } = await sealNewPack(app, { title: 'Roof' });
     await waitUntil(() => app.getPackDetail(id).mapUri && app.getPackDetail(id).captures[0].thumbnailUri);
     phone.set({ isOnline: false });
@@ -193,7 +193,7 @@ describe('Pack Detail', () => {
     ['deleted', (app, packId) => app.getPackDetail(packId).delete()],
     ['expired', (app, packId) => expirePack(packId).then(app.vault.refresh)],
   ])('leaves no image or text of a pack that is %s', async (_name, removePack) => {
-    const { app, phone } = await createSignedInPhone();
+    const { app, phone } = await createSignedInPhone({ downloadsMaps: true });
     const { id } = await sealNewPack(app, { title: 'Roof' });
     await waitUntil(() => phone.files.size === 3);
 

@@ -1,6 +1,7 @@
 import { createFakePhone, createFakePorts } from '@photo-proof/mobile-dev';
 import { when } from 'mobx';
 import { createServices } from '../../src/create-services';
+import { failCall, interceptCalls } from './port-calls';
 import { createUser, SERVER_URL } from './test-server';
 
 const servicesByPhone = new Map();
@@ -42,11 +43,17 @@ export async function restartApp(phone) {
   return (await startApp(phone)).session.current;
 }
 
-/** A new phone, signed in to `user` or a new account, with no request under way. `app` holds the account's stores. */
-export async function createSignedInPhone({ user, settings, ...userOptions } = {}) {
+/**
+ * A new phone, signed in to `user` or a new account, with no request under way. `app` holds the account's stores.
+ * Map downloads fail unless `downloadsMaps` is set, since the server would render one for every sealed pack.
+ */
+export async function createSignedInPhone({ user, settings, downloadsMaps = false, ...userOptions } = {}) {
   const signedInUser = user ?? (await createUser(userOptions));
   const phone = await createFakePhone();
   phone.setPermission('location', 'granted');
+  interceptCalls(phone, 'files.download', ({ args: [, path] }, proceed) =>
+    path.endsWith('/map.png') && !downloadsMaps ? failCall() : proceed(),
+  );
   const services = await startApp(phone, settings);
   const { session } = services;
   await session.signIn({ email: signedInUser.email, password: signedInUser.password });

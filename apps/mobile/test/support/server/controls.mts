@@ -1,9 +1,12 @@
+import { hash } from '@node-rs/argon2';
 import { signAccessToken } from '../../../../server/src/features/auth/access-tokens';
 import { expiryJob } from '../../../../server/src/features/retention/expiry-job';
 import { changeStoredByte, createSealedPack } from '../../../../server/test/support/packs';
 import { createUser } from '../../../../server/test/support/users';
 
 const HOUR_MS = 3_600_000;
+/** Every test signs in, and a verification costs what the stored hash specifies. */
+const MINIMUM_HASH_COST = { memoryCost: 8, timeCost: 1 };
 
 /** What a test may do to the server. Test files share it, so no control reaches beyond one account. */
 export function createControls(server) {
@@ -22,6 +25,11 @@ export function createControls(server) {
     async createUser(options) {
       const user = await createUser(server, options);
       usersById.set(user.id, user);
+      await database
+        .updateTable('users')
+        .set({ password_hash: await hash(user.password, MINIMUM_HASH_COST) })
+        .where('id', '=', user.id)
+        .execute();
       return { id: user.id, email: user.email, password: user.password };
     },
 
