@@ -16,6 +16,14 @@ async function sealCaptures(captures) {
   return createSealedPack(await createUser(server), { captures });
 }
 
+function createPhotoClaimingSize(sideLength) {
+  const photo = createPhoto();
+  const frameHeaderOffset = photo.indexOf('ffc0', 0, 'hex');
+  photo.writeUInt16BE(sideLength, frameHeaderOffset + 5);
+  photo.writeUInt16BE(sideLength, frameHeaderOffset + 7);
+  return photo;
+}
+
 describe('a capture', () => {
   test('shows its caption, local time, position and result', async () => {
     server.clock.set(new Date('2027-01-05T21:03:30.000Z'));
@@ -43,8 +51,11 @@ describe('a capture', () => {
     expect(await page.getByAltText('Unchecked preview').count()).toBe(0);
   });
 
-  test('gets a placeholder when its file is not an image', async () => {
-    const pack = await sealCaptures([{ content: Buffer.from('<h1>Not a photo</h1>') }]);
+  test.each([
+    ['is not an image', Buffer.from('<h1>Not a photo</h1>')],
+    ['claims 225 megapixels', createPhotoClaimingSize(15_000)],
+  ])('gets a placeholder when its file %s', async (_problem, content) => {
+    const pack = await sealCaptures([{ content }]);
 
     const page = await openReport(pack.verifyUrl);
     await page.getByText('Cannot be displayed').waitFor();

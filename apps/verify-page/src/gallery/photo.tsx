@@ -19,6 +19,7 @@ export function Photo({ capture, display, previewSize, isOnScreen }: PhotoProps)
   const [hasPreviewFailed, setHasPreviewFailed] = useState(false);
   const { link, record, label } = capture;
   const { originalUrl, loadState, setLoadState } = display;
+  if (!capture.file) return <Placeholder text="Not in this download" />;
   if (loadState === 'undecodable') return <Placeholder text="Cannot be displayed" />;
 
   // `load` needs only the header. The pixels are decoded once the image is no longer hidden.

@@ -20,6 +20,7 @@ export function Cautions({ verifiedPacks }: { verifiedPacks: VerifiedPack[] }): 
   const cautionsByPack = verifiedPacks.map(listCautions);
   const cautions = [...new Map(cautionsByPack.flat().map((caution) => [getCautionKey(caution), caution]))];
   if (cautions.length === 0) return null;
+  cautions.sort(([, left], [, right]) => Number(right.lowersVerdict) - Number(left.lowersVerdict));
 
   function describeScope(key: string): string {
     const packNumbers = cautionsByPack.flatMap((packCautions, index) =>

@@ -6,6 +6,13 @@
   list-style: none;
 }
 
+/* A square gives portrait and landscape photos the same size. */
+@media screen {
+  .gallery:has(> :nth-child(3)) .frame {
+    aspect-ratio: 1;
+  }
+}
+
 /* On a phone, the first capture is large and the others are ruled rows. */
 @media screen and (max-width: 679px) {
   .gallery:has(> :nth-child(3)) {
@@ -20,7 +27,6 @@
 
   .gallery:has(> :nth-child(3)) > li + li .frame {
     margin: 12px 0 12px 12px;
-    aspect-ratio: 1;
   }
 }
 

@@ -40,6 +40,7 @@ h1 {
   font-size: 1.75rem;
   line-height: 1.2;
   letter-spacing: -0.01em;
+  text-wrap: balance;
 }
 
 h2 {
