@@ -19,7 +19,7 @@ const CONNECTION_TIMEOUT_MS = 20_000;
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
 
-function createPool(databaseUrl: string, size: number, logger: Logger): pg.Pool {
+export function createPool(databaseUrl: string, size: number, logger: Logger): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: size,

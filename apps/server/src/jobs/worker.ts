@@ -1,14 +1,16 @@
+import { once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 import {
   Logger as WorkerLogger,
   parseCronItems,
   run,
   runMigrations,
-  type Runner,
   type RunnerOptions,
   type Task,
 } from 'graphile-worker';
 import { sql } from 'kysely';
+import type { Pool } from 'pg';
+import { createPool } from '../database/database';
 import type { Dependencies } from '../dependencies';
 import { cleanupJob } from '../features/files/cleanup-job';
 import { previewJob } from '../features/previews/preview-job';
@@ -23,6 +25,11 @@ const JOB_CONCURRENCY = 4;
 /** An occurrence that fell into a downtime of up to a day runs at the next start. */
 const BACKFILL_PERIOD_MS = 24 * 60 * 60 * 1000;
 const RESTART_DELAY_MS = 1000;
+
+interface Worker {
+  /** Resolves once the running jobs have finished. */
+  stop(): Promise<void>;
+}
 
 function createTask(dependencies: Dependencies, job: Job): Task {
   const logger = dependencies.logger.child({ job: job.name });
@@ -70,43 +77,60 @@ export async function migrateJobQueue(dependencies: Dependencies): Promise<void>
   });
 }
 
-function startRunner(dependencies: Dependencies): Promise<Runner> {
+async function startRunner(
+  dependencies: Dependencies,
+  pgPool: Pool,
+): Promise<Worker & { ended: Promise<unknown> }> {
   const cronItems = JOBS.flatMap(({ name, schedule }) =>
     schedule
       ? [{ task: name, match: schedule, options: { jobKey: name, backfillPeriod: BACKFILL_PERIOD_MS } }]
       : [],
   );
-  return run({ ...createRunnerOptions(dependencies), parsedCronItems: parseCronItems(cronItems) });
+  const { connectionString, maxPoolSize, ...options } = createRunnerOptions(dependencies);
+  const runner = await run({ ...options, pgPool, parsedCronItems: parseCronItems(cronItems) });
+
+  // A runner that fails to record a result, as in a database restart, takes no further job, and in
+  // graphile-worker 0.17 its promises may then never settle.
+  const ended = Promise.race([runner.promise, once(runner.events, 'pool:fatalError')]);
+  return {
+    ended,
+    async stop() {
+      // `stop` rejects if the runner has already stopped.
+      await Promise.race([runner.stop().catch(() => ended), ended]);
+    },
+  };
 }
 
-export async function startWorker(dependencies: Dependencies): Promise<{ stop(): Promise<void> }> {
-  const { database, logger } = dependencies;
+export async function startWorker(dependencies: Dependencies): Promise<Worker> {
+  const { database, settings, logger } = dependencies;
   await queueStartupJobs(database);
   await enqueueJob(database, queueRecoveryJob, {}, { jobKey: queueRecoveryJob.name });
-  let runner = await startRunner(dependencies);
-  let isStopping = false;
-  // `stop` rejects if the runner has already stopped by itself.
-  const stopRunner = (): Promise<void> => runner.stop().catch(() => runner.promise);
 
-  // A runner stops for good when it cannot record a job's result, as during a database restart.
-  async function restartStoppedRunners(): Promise<void> {
-    await runner.promise;
+  const pool = createPool(settings.DATABASE_URL, JOB_CONCURRENCY, logger);
+  let runner = await startRunner(dependencies, pool);
+  let isStopping = false;
+
+  async function replaceEndedRunners(): Promise<void> {
     while (!isStopping) {
+      await runner.ended;
+      if (isStopping) break;
+      await runner.stop();
       await setTimeout(RESTART_DELAY_MS);
       try {
-        runner = await startRunner(dependencies);
-        await (isStopping ? stopRunner() : runner.promise);
+        runner = await startRunner(dependencies, pool);
       } catch (err) {
         logger.warn({ err }, 'job runner restart failed');
       }
     }
+    await runner.stop();
   }
-  const restartLoop = restartStoppedRunners();
+  const replacementLoop = replaceEndedRunners();
 
   return {
     async stop() {
       isStopping = true;
-      await Promise.all([stopRunner(), restartLoop]);
+      await Promise.all([runner.stop(), replacementLoop]);
+      await pool.end();
     },
   };
 }

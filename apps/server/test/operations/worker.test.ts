@@ -23,38 +23,57 @@ async function queueReceipt() {
   await queueMail(server.database, { userId: id, to: email, subject: 'Receipt', text: 'Thank you.' });
 }
 
-/** Starts a worker and a mail job that runs until the returned function is called. */
+async function startTestWorker() {
+  onTestFinished((await startWorker(server.dependencies)).stop);
+}
+
+/** Starts a mail job that runs until the returned function is called. */
 async function startLongJob() {
   let finishJob;
   sendMail.mockImplementationOnce(() => new Promise((resolve) => (finishJob = resolve)));
-  const worker = await startWorker(server.dependencies);
-  onTestFinished(() => {
-    finishJob();
-    return worker.stop();
-  });
+  onTestFinished(() => finishJob());
   await queueReceipt();
   return waitUntil(() => finishJob);
 }
 
-test("the worker goes on after it loses its connection while recording a job's result", async () => {
-  const finishJob = await startLongJob();
-  await server.database.transaction().execute(async (transaction) => {
-    const [{ id }] = await listMailJobs();
-    await sql`select from graphile_worker._private_jobs where id = ${id} for update`.execute(transaction);
+function cutConnectionAtCompletion(finishJob) {
+  return server.database.transaction().execute(async (transaction) => {
+    const ids = (await listMailJobs()).map(({ id }) => id);
+    await sql`select from graphile_worker._private_jobs where id = any(${ids}) for update`.execute(
+      transaction,
+    );
     finishJob();
     const pid = await waitUntil(async () => (await listLockWaiters(server.database))[0]);
     await sql`select pg_terminate_backend(${pid})`.execute(transaction);
-    await waitUntil(() => server.logLines.some((line) => line.includes('Runner stopping')));
+    await waitUntil(() => server.logLines.some((line) => line.includes('Failed to complete jobs')));
   });
+}
+
+test("the worker goes on after it loses its connection while recording a job's result", async () => {
+  await startTestWorker();
+  const [finishFirstJob, finishSecondJob] = [await startLongJob(), await startLongJob()];
+  await cutConnectionAtCompletion(finishFirstJob);
+  finishSecondJob();
 
   await queueReceipt();
 
-  await expect.poll(() => sendMail.mock.calls.length, { timeout: 30_000 }).toBe(2);
+  await expect.poll(() => sendMail.mock.calls.length, { timeout: 30_000 }).toBe(3);
+});
+
+test('the restart after a lost connection does not wait for a long job', async () => {
+  await startTestWorker();
+  await startLongJob();
+  await cutConnectionAtCompletion(await startLongJob());
+
+  await queueReceipt();
+
+  await expect.poll(() => sendMail.mock.calls.length, { timeout: 30_000 }).toBe(3);
 });
 
 test('a long job of a live process is not taken for abandoned', async () => {
   vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
   onTestFinished(() => vi.useRealTimers());
+  await startTestWorker();
   await startLongJob();
   server.clock.advance({ minutes: 10 });
   vi.advanceTimersByTime(HEARTBEAT_INTERVAL_MS);

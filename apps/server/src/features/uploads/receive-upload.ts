@@ -77,7 +77,12 @@ export async function receiveUpload(
   checkHeaders(request, capture);
 
   const key = getOriginalKey(target.pack_id, target);
-  const stagedFile = await storage.stage(key, createCheckedStream(request, capture), capture.bytes);
+  const body = createCheckedStream(request, capture);
+  const stagedFile = await storage.stage(key, body, capture.bytes).catch((error: Error) => {
+    // This discards the rest of the request, which would otherwise block the next one on its connection.
+    body.destroy(error);
+    throw error;
+  });
   try {
     await publishFile(dependencies, { ...target, bytes: capture.bytes }, stagedFile);
   } finally {
