@@ -368,6 +368,21 @@ describe('deleting an unsealed pack', () => {
     expect([(await app.api.getAccount()).packs_used, listOriginalPaths(phone)]).toEqual([0, []]);
   });
 
+  test('leaves no pack without its files after a kill', async () => {
+    const { app, phone } = await createSignedInPhone();
+    const { packId } = await openCamera(app, { photoCount: 1 });
+    const stopIntercepting = interceptCalls(phone, 'files.delete', async (_call, proceed) => {
+      await proceed();
+      if (listOriginalPaths(phone).length === 0) phone.killApp();
+    });
+
+    void app.unsealedPacks.delete(packId);
+    await waitUntil(() => listOriginalPaths(phone).length === 0);
+    stopIntercepting();
+
+    expect((await restartApp(phone)).unsealedPacks.packs).toEqual([]);
+  });
+
   test('offline reaches the server later, even after a restart', async () => {
     const { app, phone, user } = await createSignedInPhone();
     interceptNextCall(phone, SEAL_REQUEST, dropResponse);

@@ -3,8 +3,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { nativeFiles } from '../../modules/photo-proof';
 import type { FilePath, Files } from '../ports/files';
 import { getAbsolutePath, getFileUri } from './file-locations';
+import { keepScreenOn } from './keep-screen-on';
 import { rethrowStorageError } from './rethrow-storage-error';
-import { withScreenOn } from './with-screen-on';
 
 export function createAndroidFiles(): Files {
   return {
@@ -24,7 +24,7 @@ export function createAndroidFiles(): Files {
     getFreeByteCount: () => Paths.availableDiskSpace,
     getUri: getFileUri,
     upload: ({ path, url, contentType, onProgress, signal }) =>
-      withScreenOn(
+      keepScreenOn(
         new File(getFileUri(path)).upload(url, {
           httpMethod: 'PUT',
           headers: { 'Content-Type': contentType },

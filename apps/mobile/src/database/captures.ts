@@ -12,7 +12,7 @@ export type LocationFields = Pick<
 export type FileFields = Pick<CaptureRecord, 'sha256' | 'bytes' | 'duration_ms'>;
 
 /** The part of a record that is known at the shutter press. */
-export type ShutterFields = ClockFields & LocationFields & { reference_sha256: string | null };
+type ShutterFields = ClockFields & LocationFields & { reference_sha256: string | null };
 
 type SignedFile = FileFields & { device_sig: string };
 

@@ -1,6 +1,6 @@
 import type { Unsubscribe } from './unsubscribe';
 
-export interface LocationFix {
+interface LocationFix {
   latitude: number;
   longitude: number;
   accuracyM: number;

@@ -97,12 +97,12 @@ export class CaptureWriter {
   #write(capture: StoredCapture, createFile: () => Promise<FileFields | null>): Promise<void> {
     return this.#enqueue(capture.index, async () => {
       const createdFile = await createFile().catch(async (error: unknown) => {
-        await this.#abandon(capture);
+        await this.#removeFailedCapture(capture);
         throw error;
       });
       const file = createdFile ?? (await readFileFields(this.#ports.files, this.#pack, capture));
       if (file) return this.#sign(capture, file);
-      await this.#abandon(capture);
+      await this.#removeFailedCapture(capture);
       throw new AppError('capture_failed', `capture ${capture.index} is not a playable video`);
     });
   }
@@ -123,7 +123,7 @@ export class CaptureWriter {
   async #enforceLimits(capture: StoredCapture, { bytes, duration_ms }: FileFields): Promise<void> {
     const maxDurationMs = PROFILE_LIMITS[this.#pack.profile].maxVideoDurationMs + VIDEO_DURATION_TOLERANCE_MS;
     if (bytes <= MAX_FILE_BYTES[capture.kind] && (duration_ms ?? 0) <= maxDurationMs) return;
-    await this.#abandon(capture);
+    await this.#removeFailedCapture(capture);
     throw new AppError(
       'file_too_large',
       `a ${capture.kind} with bytes ${bytes} and duration_ms ${duration_ms} is over the limit`,
@@ -133,7 +133,7 @@ export class CaptureWriter {
   /** Data that outlived its key may come from another phone or an edited backup, so a new key never signs it. */
   async #enforceDeviceKey(capture: StoredCapture, deviceKeyId: string): Promise<void> {
     if (capture.deviceKeyId === deviceKeyId) return;
-    await this.#abandon(capture);
+    await this.#removeFailedCapture(capture);
     throw new AppError(
       'capture_failed',
       `capture ${capture.index} has device_key_id ${capture.deviceKeyId}, expected ${deviceKeyId}`,
@@ -152,7 +152,7 @@ export class CaptureWriter {
   }
 
   /** Removes a failed capture from the pack, even if its row cannot be deleted now. */
-  async #abandon(capture: StoredCapture): Promise<void> {
+  async #removeFailedCapture(capture: StoredCapture): Promise<void> {
     this.#pack.removeCapture(capture.index);
     await this.#erase(capture).catch((error: unknown) => reportError(this.#ports, 'erase_capture', error));
   }

@@ -39,7 +39,7 @@ export class CollectionReplica {
     try {
       await this.setSummaries(await api.listCollections());
       const assignments = this.unsentAssignments;
-      for (const assignment of assignments) await this.#deliver(assignment);
+      for (const assignment of assignments) await this.#submitAssignment(assignment);
       if (assignments.length > 0) await this.setSummaries(await api.listCollections());
       runInAction(() => (this.isStale = false));
     } catch (error) {
@@ -73,7 +73,7 @@ export class CollectionReplica {
     return this.summaries.find((summary) => summary.id === id);
   }
 
-  async #deliver(assignment: CollectionAssignment): Promise<void> {
+  async #submitAssignment(assignment: CollectionAssignment): Promise<void> {
     const { packId, collectionId } = assignment;
     await this.createIfNew(collectionId);
     const refusalCode = await sendAssignment(this.#context.api, assignment, this.findSummary(collectionId));

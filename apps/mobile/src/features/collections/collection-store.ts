@@ -134,7 +134,7 @@ export class CollectionStore {
   }
 
   removePack(packId: string): Promise<void> {
-    return this.#change(async () => {
+    return this.#applyChange(async () => {
       await this.#outbox.remove(packId);
       const pack = this.#packCache.findSummary(packId);
       if (!pack?.collection) return;
@@ -176,19 +176,19 @@ export class CollectionStore {
   }
 
   rename(id: string, name: string): Promise<void> {
-    return this.#change(() => this.#replica.putCollection(id, cleanName(name)));
+    return this.#applyChange(() => this.#replica.putCollection(id, cleanName(name)));
   }
 
   /** Keeps the packs. */
   delete(id: string): Promise<void> {
-    return this.#change(async () => {
+    return this.#applyChange(async () => {
       await ignoreErrorCode('collection_not_found', this.#context.api.deleteCollection(id));
       for (const { packId } of this.#outbox.listPending(id)) await this.#outbox.remove(packId);
       await this.#replica.setSummaries(this.summaries.filter((summary) => summary.id !== id));
     });
   }
 
-  async #change(request: () => Promise<void>): Promise<void> {
+  async #applyChange(request: () => Promise<void>): Promise<void> {
     await this.#runExclusively(request);
     void this.refresh();
   }

@@ -24,7 +24,7 @@ interface Stores {
 
 /**
  * Works in passes. A pass gives each pending pack one attempt, oldest first, so a pack that keeps failing
- * holds up no other. While work remains, a timer starts the next pass.
+ * blocks no other. While work remains, a timer starts the next pass.
  */
 export class SealingQueue {
   readonly #context: UserContext;
@@ -137,7 +137,7 @@ export class SealingQueue {
     );
     try {
       if (signal.aborted) return;
-      if (!pack.status.isSubmitted) await this.#admit(pack);
+      if (!pack.status.isSubmitted) await this.#beginSubmission(pack);
       await sealPack(this.#context, pack, signal, (changes) => this.#changeProgress(pack, changes));
       await this.#moveToVault(pack);
     } catch (error) {
@@ -153,10 +153,10 @@ export class SealingQueue {
   }
 
   /**
-   * Spares the upload of a pack that the plan has no room for. A pack that was submitted before skips this
+   * Skips the upload of a pack that exceeds the plan's quota. A pack that was submitted before skips this
    * check, since its own seal may be what used up the quota.
    */
-  async #admit(pack: UnsealedPack): Promise<void> {
+  async #beginSubmission(pack: UnsealedPack): Promise<void> {
     const { account, unsealedPacks } = this.#stores;
     if (account.isLimitReached) await account.refresh();
     if (account.isLimitReached) throw new AppError('pack_limit_reached', 'packs_used has reached pack_limit');

@@ -102,7 +102,7 @@ export class UnsealedPackStore {
       guides: retake?.guides ?? null,
     });
     runInAction(() => this.#allPacks.push(new UnsealedPack(userId, this.#stores.images, stored, [])));
-    if (collection) await this.#joinCollection(id, collection, retake?.guides ?? []);
+    if (collection) await this.#assignCollection(id, collection, retake?.guides ?? []);
     ports.integrity.prepare();
     return id;
   }
@@ -130,10 +130,10 @@ export class UnsealedPackStore {
   async delete(packId: string): Promise<void> {
     const { database, files } = this.#context.ports;
     const pack = this.require(packId);
-    pack.changeStatus({ isDeleted: true });
-    // The files go first, so that a full disk has room for the writes.
+    await this.recordStatus(pack, { isDeleted: true });
     await files.delete(pack.directory);
     await this.#stores.collections.cancelAssignment(packId);
+    // Repeats the first write, which fails on a full disk until the files are gone.
     await saveSealingStatus(database, packId, pack.status);
   }
 
@@ -163,7 +163,7 @@ export class UnsealedPackStore {
   }
 
   /** The earlier packs join too, so that one link shows each pair. */
-  async #joinCollection(packId: string, choice: CollectionChoice, guides: Guide[]): Promise<void> {
+  async #assignCollection(packId: string, choice: CollectionChoice, guides: Guide[]): Promise<void> {
     const { collections } = this.#stores;
     const collection = await collections.assign(packId, choice);
     for (const guide of guides) {
