@@ -62,7 +62,6 @@ export const CaptureReviewScreen = observer(function CaptureReviewScreen({
               variant: 'secondary',
               icon: 'trash',
               label: 'Discard',
-              isDisabled: isSaving,
               onPress: discardCapture.run,
             },
             {

@@ -89,7 +89,7 @@ const StripItem = memo(function StripItem({
     <Pressable
       role="button"
       aria-label={`${getCaptureLabel(kind, ordinal)}, ${isSaved ? 'signed and saved' : 'saving'}`}
-      disabled={isDisabled || !isSaved}
+      disabled={isDisabled}
       onPress={() => navigation.navigate('CaptureReview', { packId, position })}
       style={({ pressed }) => pressed && styles.pressed}
     >
