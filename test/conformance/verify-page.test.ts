@@ -28,8 +28,11 @@ async function openSealedFile(file, kind) {
   return openReport(pack.verifyUrl);
 }
 
-function sampleGreyLevels(image) {
-  return sharp(image).autoOrient().resize(8, 8, { fit: 'fill' }).greyscale().raw().toBuffer();
+/** Crops `image` to the photo's upright aspect ratio, which removes the mat around it in a screenshot. */
+async function sampleGreyLevels(image, { displayWidth, displayHeight }) {
+  const size = { width: 120, height: Math.round((120 * displayHeight) / displayWidth), fit: 'cover' };
+  const cropped = await sharp(image).autoOrient().resize(size).png().toBuffer();
+  return sharp(cropped).resize(8, 8, { fit: 'fill' }).greyscale().raw().toBuffer();
 }
 
 test.each(PACK_NAMES)('the pack %s gives its expected result', async (name) => {
@@ -52,9 +55,9 @@ test.each(PACK_NAMES)('the pack %s gives its expected result', async (name) => {
 test.each(MEDIA.filter(({ file }) => file.endsWith('.jpg')))('$file is painted upright', async (photo) => {
   const page = await openSealedFile(photo.file, 'photo');
 
-  const painted = await sampleGreyLevels(await getOriginal(page, 'Photo 1').screenshot());
+  const painted = await sampleGreyLevels(await getOriginal(page, 'Photo 1').screenshot(), photo);
 
-  const expected = await sampleGreyLevels(path.join(MEDIA_DIRECTORY, photo.file));
+  const expected = await sampleGreyLevels(path.join(MEDIA_DIRECTORY, photo.file), photo);
   const meanError =
     expected.reduce((sum, level, index) => sum + Math.abs(level - painted[index]), 0) / expected.length;
   expect(meanError).toBeLessThan(5);

@@ -7,8 +7,6 @@ import type { FileSource } from '../sources/report-source';
 import { createOriginal, type Original } from './original';
 import type { CacheEntry, OriginalCache } from './original-cache';
 
-const DISPLAY_PRIORITY = 1;
-
 export interface FileCheck {
   bytes: number;
   getReceivedBytes(): number;
@@ -36,6 +34,7 @@ export function createFileCheck(
   { mime, queue, cache, onVerdictStale }: FileCheckOptions,
 ): FileCheck {
   let receivedBytes = 0;
+  let isQueued = false;
   const digest = signal<FileDigest | null>(null);
   const original = signal<Original | null>(null);
   const hasReadFailed = signal(false);
@@ -59,6 +58,7 @@ export function createFileCheck(
   }
 
   async function readFile(): Promise<void> {
+    isQueued = false;
     const isObsolete = digest.value !== null && retainCount.value === 0;
     if (isObsolete) return;
     try {
@@ -72,14 +72,23 @@ export function createFileCheck(
     }
   }
 
-  function queueRead(priority: number): Promise<void> {
-    pendingRead.value ??= queue.add(readFile, { priority }).finally(() => (pendingRead.value = null));
+  /** What the reader is looking at is read first. */
+  function getPriority(): number {
+    return retainCount.value > 0 ? 1 : 0;
+  }
+
+  function queueRead(): Promise<void> {
+    if (pendingRead.value) return pendingRead.value;
+    isQueued = true;
+    pendingRead.value = queue
+      .add(readFile, { id: source.id, priority: getPriority() })
+      .finally(() => (pendingRead.value = null));
     return pendingRead.value;
   }
 
   async function loadDigest(): Promise<void> {
     hasReadFailed.value = false;
-    if (!digest.value) await queueRead(0);
+    if (!digest.value) await queueRead();
   }
 
   function retryRead(): void {
@@ -87,10 +96,15 @@ export function createFileCheck(
     void loadDigest();
   }
 
+  function addRetainCount(difference: number): void {
+    retainCount.value += difference;
+    if (isQueued) queue.setPriority(source.id, getPriority());
+  }
+
   function retainOriginal(): () => void {
-    retainCount.value++;
+    addRetainCount(1);
     return () => {
-      retainCount.value--;
+      addRetainCount(-1);
       cache.markUsed(cacheEntry);
     };
   }
@@ -99,7 +113,7 @@ export function createFileCheck(
   effect(() => {
     const isOriginalMissing = retainCount.value > 0 && digest.value !== null && original.value === null;
     if (isOriginalMissing && !pendingRead.value && !hasReadFailed.value) {
-      void untracked(() => queueRead(DISPLAY_PRIORITY));
+      void untracked(queueRead);
     }
   });
 

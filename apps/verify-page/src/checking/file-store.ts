@@ -6,8 +6,8 @@ import type { FileSource } from '../sources/report-source';
 import { createFileCheck, type FileCheck } from './file-check';
 import { createOriginalCache } from './original-cache';
 
-// A photo on display takes about three times its size. A report that cannot keep all of its photos, as a
-// typical Extended pack can, therefore keeps little more than those on screen.
+// A photo on display takes about three times its size. A typical Extended pack keeps all of its photos;
+// a larger report keeps little more than those on screen.
 const FULL_PHOTO_CACHE_BYTES = 128_000_000;
 const PARTIAL_PHOTO_CACHE_BYTES = 24_000_000;
 const MAX_IN_FLIGHT_BYTES = 400_000_000;

@@ -76,11 +76,16 @@ export function startVerification({ loadSource, needsConsent }: VerificationOpti
     }
   }
 
-  /** Withdraws the verdict at once. Runs never overlap, and only the latest one gives the new verdict. */
-  function queueRun(): void {
+  function withdrawVerdicts(): void {
     finalState.value = null;
+    for (const check of packs.value) check.report.value = null;
+  }
+
+  /** Runs never overlap, and only the latest one gives the new verdict. */
+  function queueRun(): void {
+    withdrawVerdicts();
     const run = latestRun.then(async () => {
-      for (const check of packs.value) check.report.value = null;
+      withdrawVerdicts();
       const result = await runChecks();
       if (run === latestRun) finalState.value = result;
     });
