@@ -67,6 +67,10 @@ function listKnownValues({ user, pack, unsealedPack, collection, checkout }) {
     index: [0],
     capture_indexes: [null, [0]],
     sha256: [pack.submission.captures[0].sha256],
+    cursor: [`${Date.now()}_${other.pack.id}`],
+    expires_soon: ['true', 'false'],
+    pack_deleted: ['true'],
+    code: ['123456'],
     q: ['private', 'own'],
     paper: ['a4'],
     email: [user.email],
@@ -96,6 +100,8 @@ async function expectSafeResponses({ method }, requests, sendRequest) {
   const expectedRows = await readOtherRows();
   const problems = [];
   for (const request of requests) {
+    // A rate limit would keep the request from its handler.
+    await server.database.deleteFrom('rate_limits').execute();
     const problem = describeProblem(method, request.path, await sendRequest(request));
     if (problem) problems.push({ problem, request });
   }

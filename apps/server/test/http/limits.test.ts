@@ -1,12 +1,13 @@
 import { once } from 'node:events';
-import { request } from 'node:http';
+import { get, request } from 'node:http';
 import { Readable } from 'node:stream';
 import { json } from 'node:stream/consumers';
 import { afterAll, expect, test } from 'vitest';
 import { startCluster } from '../support/cluster';
 import { listOperations } from '../support/list-operations';
-import { buildPack, submitPack } from '../support/packs';
+import { buildPack, createSealedPack, submitPack } from '../support/packs';
 import { createUser } from '../support/users';
+import { verifyLink } from '../support/verify-link';
 
 const MEGABYTE = 1024 * 1024;
 
@@ -14,7 +15,7 @@ const MEGABYTE = 1024 * 1024;
 const cluster = await startCluster();
 afterAll(() => cluster.close());
 const serverProcess = await cluster.addProcess({ NODE_OPTIONS: '--max-old-space-size=160' });
-const user = await createUser(cluster);
+const user = await createUser(cluster, { tier: 'pro' });
 const jsonOperations = (await listOperations(cluster)).filter((operation) => operation.bodySchema);
 
 /** Sends the headers and `chunks` but never ends the body, so only an early refusal is answered. */
@@ -87,4 +88,31 @@ test.each([
 
   expect(response.status).toBe(400);
   expect(response.bytes.length).toBeLessThan(2000);
+});
+
+test('a pack with more values than a verifier reads is refused', async () => {
+  const pack = await buildPack(user, { manifest: { extra: Array(50_000).fill(0) } });
+
+  expect((await submitPack(user, pack)).body.error.code).toBe('payload_too_large');
+});
+
+test('a pack with almost as many values as the server accepts verifies', async () => {
+  const pack = await createSealedPack(user, { manifest: { extra: Array(21_000).fill(0) } });
+
+  expect((await verifyLink(pack.verifyUrl)).verdict).toBe('verified');
+});
+
+test('a client has at most 10 downloads open at a time', async () => {
+  // Larger than a socket's buffers, so a download that is not read stays open.
+  const video = { kind: 'video', content: Buffer.alloc(12 * MEGABYTE) };
+  const url = `${serverProcess.url}/v/${(await createSealedPack(user, { captures: [video] })).slug}/pack.zip`;
+  const getStatus = async () => (await cluster.request('GET', url)).status;
+  const downloads = Array.from({ length: 10 }, () => get(url, { agent: false }));
+  await Promise.all(downloads.map((download) => once(download, 'response')));
+
+  const statusAtLimit = await getStatus();
+  for (const download of downloads) download.destroy();
+
+  expect(statusAtLimit).toBe(429);
+  await expect.poll(getStatus, { timeout: 30_000 }).toBe(200);
 });

@@ -4,6 +4,19 @@ import { ApiError } from '../../http/api-error';
 import { getDeviceKey } from '../device-keys/device-keys';
 import { checkCaptureRules } from './check-capture-rules';
 
+const MAX_SUBMISSION_BYTES = 192 * 1024;
+
+/** Unknown fields are signed and kept, so without this limit a sealed pack could be too large for a verifier. */
+function checkSize(submission: Submission): void {
+  const byteCount = Buffer.byteLength(JSON.stringify(submission, null, 2));
+  if (byteCount > MAX_SUBMISSION_BYTES) {
+    throw new ApiError(
+      'payload_too_large',
+      `body: has ${byteCount} bytes as indented JSON, the limit is ${MAX_SUBMISSION_BYTES}`,
+    );
+  }
+}
+
 /** A deleted or expired pack keeps its hashes, so losing the earlier photo never blocks the later one. */
 async function checkReferences(database: Database, userId: string, captures: CaptureRecord[]): Promise<void> {
   const references = captures.flatMap((record) => record.reference_sha256 ?? []);
@@ -43,6 +56,7 @@ export async function validateSubmission(
       `body.manifest.pack_id: is ${manifest.pack_id}, expected ${packId}`,
     );
   }
+  checkSize(submission);
   checkCaptureRules(submission);
 
   const deviceKey = await getDeviceKey(database, userId, manifest.device_key_id);

@@ -14,6 +14,7 @@ import { consumeRateLimit, getClientSubject } from '../rate-limits/consume-rate-
 import { renderReport } from '../reports/render-report';
 import { getGrantedCapture } from './get-granted-capture';
 import { resolveGrant, type GrantParams } from './grant';
+import { limitOpenDownloads } from './limit-open-downloads';
 import { loadShare } from './load-share';
 import type { Share } from './share';
 
@@ -60,8 +61,11 @@ function sendDownload(
   mime: string,
   { fileName, body, byteCount }: Download,
 ): FastifyReply {
-  if (byteCount !== null) reply.header('content-length', byteCount);
-  return reply.type(mime).header('content-disposition', createContentDisposition(fileName)).send(body);
+  return reply
+    .type(mime)
+    .header('content-length', byteCount)
+    .header('content-disposition', createContentDisposition(fileName))
+    .send(body);
 }
 
 async function loadLimitedShare(
@@ -80,6 +84,7 @@ export function registerDocumentRoutes(app: App, dependencies: Dependencies, pre
     const schema = { ...describeFileRoute(summary, mime), params: prefix.params, querystring };
     // Fastify would answer HEAD by reading the whole zip and discarding it.
     app.get(`${prefix.path}/${name}`, { schema, exposeHeadRoute: false }, async (request, reply) => {
+      limitOpenDownloads(reply);
       const share = await loadLimitedShare(dependencies, request, DOCUMENT_RATE_LIMIT);
       return sendDownload(reply, mime, await create(dependencies, share, request.query.paper));
     });
