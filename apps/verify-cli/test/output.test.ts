@@ -6,6 +6,8 @@ import {
   editPackJson,
   FIXTURE_DIRECTORY,
 } from '../../../packages/protocol/test/support/fixture-pack';
+import { createPhoto, verifySimulatedPack } from '../../../packages/protocol/test/support/reports';
+import { formatTextReport } from '../src/output/text-report';
 import { FIXTURE_KEYS_PATH, runVerifier, verifyAsJson, verifyInput } from './support/run-verifier';
 
 test('prints the documented JSON fields', () => {
@@ -24,6 +26,16 @@ test('leads with the changed photo and gives both hashes', () => {
 
   expect(stdout).toMatch(/^FAILED VERIFICATION\nPhoto 2 is different from the one that was sealed\./);
   expect(stdout).toMatch(/capture\.2\.sha256\n +Expected +[0-9a-f]{64}\n +Actual +[0-9a-f]{64}/);
+});
+
+test('does not call a photo unchanged when its own signature fails under a valid seal', async () => {
+  const verifiedPack = await verifySimulatedPack({
+    captures: [createPhoto({ device_sig: 'AAAA' }), createPhoto()],
+  });
+
+  const text = formatTextReport([{ ...verifiedPack, directory: '' }], { isVerbose: false });
+
+  expect(text.match(/Photo \d: .*/g)).toEqual(['Photo 1: Not proven', 'Photo 2: Unchanged']);
 });
 
 test.each([

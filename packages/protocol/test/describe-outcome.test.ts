@@ -49,6 +49,11 @@ test.each([
     'This photo is unchanged since it was taken on 5 January 2027.',
   ],
   [
+    'one photo without a position',
+    { captures: [createPhoto(), createPhoto({ location_status: 'disabled' })] },
+    'These 2 photos are unchanged since they were taken on 5 January 2027, 1 of them near Denver.',
+  ],
+  [
     'an unattested phone',
     { integrity: null },
     'These 2 photos are unchanged since they were sealed on 5 January 2027. The phone and its app could not be confirmed as genuine.',
@@ -78,7 +83,7 @@ test.each([
   [
     'a changed position',
     ({ pack }) => (pack.captures[0].lat = 1),
-    'The details of Photo 1, such as its time, place or caption, were changed.',
+    'The details of Photo 1, such as its time, place or caption, were changed. One other capture is unchanged.',
   ],
   [
     'an unlisted server key',
@@ -111,6 +116,17 @@ test('gives the period of a collection', async () => {
 
   expect(describeOutcome(packs)).toBe(
     'These 4 photos are unchanged since they were taken between 1 February 2026 and 5 January 2027.',
+  );
+});
+
+test('does not apply the town of one pack to a pack that has none', async () => {
+  const packs = [
+    { ...(await verifySimulatedPack()), nearestTown: 'Denver' },
+    await verifySimulatedPack({ captures: [createPhoto({ lat: 0, lon: 0 })] }),
+  ];
+
+  expect(describeOutcome(packs)).toBe(
+    'These 3 photos are unchanged since they were taken on 5 January 2027, 2 of them near Denver.',
   );
 });
 

@@ -20,3 +20,10 @@ test('gives the same report after every certificate has expired', async () => {
 
   expect(await verifyPack(readPackDirectory())).toEqual(firstReport);
 });
+
+test('reports no timestamp or device facts for a seal that was backdated after signing', async () => {
+  const input = readPackDirectory();
+  input.pack.seal.sealed_at = '2027-01-05T17:01:00.000Z';
+
+  expect(await verifyPack(input)).toMatchObject({ verdict: 'failed', timestamps: [], device: null });
+});

@@ -218,7 +218,7 @@ describe('the draft declaration', () => {
     const text = await downloadDeclarationText(link);
 
     expect(text).toContain(
-      `Exhibit 2 (Photo 2) File media/1.jpg (5 bytes) Sealed SHA-256 ${shownRecord.sha256}`,
+      `Exhibit 2 (Photo 2) File media/1.jpg (5 bytes) Recorded SHA-256 ${shownRecord.sha256}`,
     );
     expect(text).toContain('The owner withheld 1 other sealed capture');
     expect(text).not.toContain(redactedRecord.sha256);

@@ -41,7 +41,7 @@ test('counts a deleted pack without naming it', async () => {
 
   const { text } = await downloadReport(server, collection);
 
-  expect(text).toContain('One pack of this collection is no longer available.');
+  expect(text).toContain('1 pack of this collection is no longer available.');
   expect(text).not.toContain('Roof');
 });
 

@@ -6,7 +6,14 @@ import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
 import { getPreviewKey } from '../../src/features/previews/create-previews';
 import { renderReport } from '../../src/features/reports/render-report';
-import { changeStoredByte, createSealedPack, getStoredFilePath } from '../support/packs';
+import {
+  changeStoredByte,
+  createSealedPack,
+  getStoredFilePath,
+  registerDevice,
+  sealPack,
+  uploadPack,
+} from '../support/packs';
 import { useTestServer } from '../support/use-test-server';
 import { createUser } from '../support/users';
 import { createSolidPhoto, readStrongestChannel } from './images';
@@ -17,6 +24,15 @@ const server = useTestServer({ trustSimulatedRoot: true });
 
 async function sealNewPack(options) {
   return createSealedPack(await createUser(server), { captures: [NO_FIX], ...options });
+}
+
+async function editStoredPack(pack, text, replacement) {
+  const { text: packJson } = await server.request('GET', `/v/${pack.slug}/pack.json`);
+  await server.database
+    .updateTable('packs')
+    .set({ pack_json: packJson.replace(text, replacement) })
+    .where('id', '=', pack.id)
+    .execute();
 }
 
 describe('the report of a pack', () => {
@@ -112,6 +128,24 @@ describe('the report of a pack', () => {
       'Pass',
       'Absent',
     ]);
+  });
+
+  test('names an unlocked bootloader even when the integrity verdict is missing', async () => {
+    const user = await createUser(server);
+    const device = await registerDevice(user, { isBootloaderLocked: false });
+    const { body: seal } = await sealPack(user, await uploadPack(user, { device, captures: [NO_FIX] }), null);
+
+    const { text } = await downloadReport(server, { slug: seal.verify_url.split('/').at(-1) });
+
+    expect(text).toContain('attestation unavailable This phone’s bootloader is unlocked.');
+  });
+
+  test('marks a time in the summary that only the phone’s clock gives', async () => {
+    const pack = await sealNewPack({ captures: [{ ...NO_FIX, clock_elapsed_ms: null }] });
+
+    const { pages } = await downloadReport(server, pack);
+
+    expect(pages[0].text).toContain('By the phone’s clock.');
   });
 
   test.each([
@@ -211,16 +245,20 @@ describe('fresh verification', () => {
 
   test('marks no photo as unchanged when the stored manifest was edited', async () => {
     const pack = await sealNewPack({ title: 'Move-in' });
-    const { text: packJson } = await server.request('GET', `/v/${pack.slug}/pack.json`);
-    await server.database
-      .updateTable('packs')
-      .set({ pack_json: packJson.replace('Move-in', 'Move-out') })
-      .where('id', '=', pack.id)
-      .execute();
+    await editStoredPack(pack, 'Move-in', 'Move-out');
 
     const { pages } = await downloadReport(server, pack);
 
-    expect(pages[1].text).toContain('Photo 1 A signature is not valid');
+    expect(pages[1].text).toContain('Photo 1 Not proven');
+  });
+
+  test('says that the summary is not sealed when a stored position was edited', async () => {
+    const pack = await sealNewPack({ captures: [{ lat: 48.86 }] });
+    await editStoredPack(pack, '"lat":48.86', '"lat":12.34');
+
+    const { pages } = await downloadReport(server, pack);
+
+    expect(pages[0].text).toContain('Not proven These details are what the pack says of itself.');
   });
 
   test('shows the sealed photo even if its stored preview was swapped', async () => {

@@ -11,10 +11,11 @@ import {
   describeDevice,
   describeLocation,
   describeTrustBasis,
+  describeUnsealedDetails,
   formatLocalTime,
   getCaptureLabel,
   getCheckVoucher,
-  isLayerPassing,
+  getSignedCaptureStatus,
   LAYER_STATUS_TITLES,
   LAYER_TEXT,
   type VerifiedPack,
@@ -31,15 +32,16 @@ export interface TextOptions {
 export function formatPackSections(verifiedPack: VerifiedPack, options: TextOptions): string[] {
   const { report } = verifiedPack;
   const { proved, serverAsserted, notProved } = describeTrustBasis(report);
+  const unsealedNotice = describeUnsealedDetails(report);
   return [
     ...formatSection(
       'Warnings',
       report.warnings.map(({ code, detail }) => `! ${WARNING_TITLES[code]}. ${detail}`),
     ),
-    ...formatSection(
-      isLayerPassing(report, 'server') ? 'Pack' : 'Pack, as it describes itself',
-      formatPackFields(verifiedPack),
-    ),
+    ...formatSection('Pack', [
+      ...(unsealedNotice ? [`! ${unsealedNotice}`] : []),
+      ...formatPackFields(verifiedPack),
+    ]),
     ...formatSection(
       'Captures',
       report.captures.flatMap((capture) => formatCapture(capture, verifiedPack)),
@@ -67,12 +69,10 @@ function formatPackFields({ pack: { manifest, seal }, report }: VerifiedPack): s
   });
 }
 
-function formatCapture({ ordinal, status }: CaptureResult, { pack, report }: VerifiedPack): string[] {
+function formatCapture(capture: CaptureResult, { pack, report }: VerifiedPack): string[] {
+  const { ordinal } = capture;
   const record = pack.captures[ordinal - 1];
-  const isUnconfirmed = status === 'unchanged' && !isLayerPassing(report, 'server');
-  const statusTitle = isUnconfirmed
-    ? 'Matches the pack, but the pack’s seal is not valid'
-    : CAPTURE_STATUS_TITLES[status];
+  const statusTitle = CAPTURE_STATUS_TITLES[getSignedCaptureStatus(capture, report)];
   const heading = `${getCaptureLabel(record?.kind ?? null, ordinal)}: ${statusTitle}`;
   if (!record) return [heading];
 

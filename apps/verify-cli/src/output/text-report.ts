@@ -1,4 +1,9 @@
-import { describeOutcome, getWorstVerdict, VERDICT_TITLES } from '@photo-proof/protocol/presentation';
+import {
+  describeOutcome,
+  getWorstVerdict,
+  UNSEALED_GROUPING_NOTICE,
+  VERDICT_TITLES,
+} from '@photo-proof/protocol/presentation';
 import type { VerifiedBundlePack } from '../verify-bundle';
 import { escapeControlCharacters } from './escape-control-characters';
 import { formatPackSections, type TextOptions } from './pack-sections';
@@ -24,7 +29,7 @@ function formatSummary(packs: VerifiedBundlePack[]): string[] {
 
 function formatCollection(packs: VerifiedBundlePack[], options: TextOptions): string[] {
   return [
-    `Each of the ${packs.length} packs is checked by itself. Their grouping is the owner’s and is not sealed.`,
+    UNSEALED_GROUPING_NOTICE,
     ...packs.flatMap((pack, index) => [
       '',
       `=== Pack ${index + 1} of ${packs.length}: ${pack.directory} ===`,

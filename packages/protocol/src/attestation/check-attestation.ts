@@ -1,5 +1,6 @@
 import type { Certificate } from '../der/read-certificate';
 import { encodeBase64 } from '../encoding/bytes';
+import { formatDate } from '../presentation/format-time';
 import type { Revocation } from '../schemas/evidence';
 import type { TrustDocument } from '../schemas/trust-document';
 import { createCheck } from '../verification/create-check';
@@ -98,7 +99,10 @@ function checkLeafKey(leaf: Certificate, publicKeySpki: string): CheckResult {
   });
 }
 
-function checkRevocation(certificates: Certificate[], { revoked_serials }: Revocation): CheckResult {
+function checkRevocation(
+  certificates: Certificate[],
+  { checked_at, revoked_serials }: Revocation,
+): CheckResult {
   const revokedSerials = certificates
     .map(({ serial }) => serial)
     .filter((serial) => revoked_serials.includes(serial));
@@ -106,7 +110,7 @@ function checkRevocation(certificates: Certificate[], { revoked_serials }: Revoc
     id: 'chain.revocation',
     expected: 'revoked serials []',
     actual: `revoked serials [${revokedSerials.join(', ')}]`,
-    passDetail: 'Google had not withdrawn the key’s certificates.',
+    passDetail: `Google had not withdrawn the key’s certificates as of ${formatDate(checked_at)}.`,
     failDetail:
       'Google had withdrawn one of the key’s certificates. This can affect a whole batch of phones.',
   });

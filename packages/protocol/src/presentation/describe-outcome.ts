@@ -2,7 +2,8 @@ import { type CaptureStatus, INTEGRITY_LAYERS } from '../verification/report';
 import { describeShownCount, getCaptureLabel } from './capture-label';
 import { describeUnchanged } from './describe-unchanged';
 import { formatList } from './format-list';
-import { isLayerPassing, type VerifiedPack } from './verified-pack';
+import { getSignedCaptureStatus } from './signed-capture-status';
+import type { VerifiedPack } from './verified-pack';
 import { getWorstVerdict } from './worst-verdict';
 
 type Sentence = (labels: string) => string;
@@ -73,12 +74,10 @@ function describePackFailure(packs: VerifiedPack[]): string[] {
   return [];
 }
 
-// A matching hash means nothing unless the signatures over the manifest hold.
 function describeUnchangedCount(packs: VerifiedPack[]): string[] {
   const count = packs
-    .filter(({ report }) => isLayerPassing(report, 'server') && isLayerPassing(report, 'device_sign'))
-    .flatMap(({ report }) => report.captures)
-    .filter(({ status }) => status === 'unchanged').length;
+    .flatMap(({ report }) => report.captures.map((capture) => getSignedCaptureStatus(capture, report)))
+    .filter((status) => status === 'unchanged').length;
   if (count === 0) return [];
   return [count === 1 ? 'One other capture is unchanged.' : `${count} other captures are unchanged.`];
 }

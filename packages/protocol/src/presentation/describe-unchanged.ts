@@ -1,6 +1,7 @@
 import type { CaptureRecord } from '../schemas/capture-record';
 import { getCaptureClock } from '../verification/capture-clock';
-import { formatCount, formatList } from './format-list';
+import { describeCaptureCounts } from './describe-pack';
+import { formatList } from './format-list';
 import { formatDate } from './format-time';
 import { isLayerPassing, type VerifiedPack } from './verified-pack';
 
@@ -21,19 +22,25 @@ export function describeUnchanged(packs: VerifiedPack[]): string {
     return `${subject} sealed ${describePeriod(packs.map(getSealTime))}. ${phone} could not be confirmed as genuine.`;
   }
 
-  const towns = packs.some(hasDoubtfulLocation) ? [] : packs.flatMap(({ nearestTown }) => nearestTown ?? []);
-  const place = towns.length > 0 ? `, near ${formatList([...new Set(towns)])}` : '';
-  return `${subject} taken ${describePeriod(packs.flatMap(getCaptureTimes))}${place}.`;
+  return `${subject} taken ${describePeriod(packs.flatMap(getCaptureTimes))}${describeTowns(packs)}.`;
 }
 
 function describeSubject(records: CaptureRecord[]): string {
-  if (records.length === 1) return `This ${records[0]?.kind} is unchanged since it was`;
-  const counts = ['photo', 'video'].flatMap((kind) => {
-    const count = records.filter((record) => record.kind === kind).length;
-    return count > 0 ? [formatCount(count, kind)] : [];
-  });
-  const isOneOfEach = counts.length === records.length;
-  return `${isOneOfEach ? 'This photo and video' : `These ${formatList(counts)}`} are unchanged since they were`;
+  const [first, second] = records;
+  if (!second) return `This ${first?.kind} is unchanged since it was`;
+  const isOneOfEach = records.length === 2 && first?.kind !== second.kind;
+  return `${isOneOfEach ? 'This photo and video' : `These ${describeCaptureCounts(records)}`} are unchanged since they were`;
+}
+
+/** ", near Denver", or ", 7 of them near Denver" if the others have no position or no town. */
+function describeTowns(packs: VerifiedPack[]): string {
+  const packsWithTown = packs.filter(({ nearestTown }) => nearestTown);
+  const locatedCount = packsWithTown.flatMap(getShownRecords).filter(({ lat }) => lat !== null).length;
+  if (locatedCount === 0 || packs.some(hasUnreliableLocation)) return '';
+
+  const towns = new Set(packs.flatMap(({ nearestTown }) => nearestTown ?? []));
+  const scope = locatedCount < packs.flatMap(getShownRecords).length ? `${locatedCount} of them ` : '';
+  return `, ${scope}near ${formatList([...towns])}`;
 }
 
 function describePeriod(times: LocalTime[]): string {
@@ -62,6 +69,6 @@ function getCaptureTimes(verifiedPack: VerifiedPack): LocalTime[] {
   });
 }
 
-function hasDoubtfulLocation({ report }: VerifiedPack): boolean {
+function hasUnreliableLocation({ report }: VerifiedPack): boolean {
   return report.warnings.some(({ code, lowers_verdict }) => code.startsWith('location_') && lowers_verdict);
 }

@@ -1,5 +1,6 @@
 import type { LayerName, LayerStatus, Verdict } from '../schemas/layer-result';
-import type { CaptureStatus, WarningCode } from '../verification/report';
+import type { WarningCode } from '../verification/report';
+import type { SignedCaptureStatus } from './signed-capture-status';
 
 export const LAYER_TEXT: Record<LayerName, { title: string; proves: string; vouchedBy: string }> = {
   hash: {
@@ -53,12 +54,13 @@ export const WARNING_TITLES: Record<WarningCode, string> = {
   development_root: 'Test pack',
 };
 
-export const CAPTURE_STATUS_TITLES: Record<CaptureStatus, string> = {
+export const CAPTURE_STATUS_TITLES: Record<SignedCaptureStatus, string> = {
   unchanged: 'Unchanged',
   file_changed: 'Different from the sealed file',
   record_changed: 'Details were changed',
   not_supplied: 'Could not be checked',
   redacted: 'Not shown',
+  unproven: 'Not proven',
 };
 
 /** Whose word a check rests on. */

@@ -2,8 +2,8 @@ import * as z from 'zod';
 import { base64Schema, createTextSchema, sha256Schema, TEXT_LIMITS, timeSchema } from './values';
 
 export const captureKindSchema = z.enum(['photo', 'video']);
-export const mimeSchema = z.enum(['image/jpeg', 'video/mp4']);
-export const locationStatusSchema = z.enum(['ok', 'mocked', 'no_fix', 'disabled', 'denied']);
+const mimeSchema = z.enum(['image/jpeg', 'video/mp4']);
+const locationStatusSchema = z.enum(['ok', 'mocked', 'no_fix', 'disabled', 'denied']);
 
 const knownFieldsSchema = z.object({
   index: z.int32().nonnegative(),

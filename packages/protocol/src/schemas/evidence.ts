@@ -4,7 +4,7 @@ import { base64Schema, timeSchema } from './values';
 
 const MAX_CHAIN_LENGTH = 10;
 
-export const attestationChainSchema = z.array(base64Schema).max(MAX_CHAIN_LENGTH);
+const attestationChainSchema = z.array(base64Schema).max(MAX_CHAIN_LENGTH);
 
 export const deviceKeySchema = z.object({
   id: z.guid(),

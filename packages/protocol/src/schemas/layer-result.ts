@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 export const layerNameSchema = z.enum(['hash', 'server', 'device_attest', 'device_sign', 'biometric']);
-export const layerStatusSchema = z.enum(['pass', 'fail', 'absent']);
+const layerStatusSchema = z.enum(['pass', 'fail', 'absent']);
 export const layerResultSchema = z.object({
   layer: layerNameSchema,
   status: layerStatusSchema,

@@ -7,8 +7,8 @@ import { type CaptureClock, getCaptureClock } from './capture-clock';
 import type { Warning } from './report';
 
 export const STALE_LOCATION_AGE_MS = 2 * 60_000;
-const MAX_HARMLESS_LOCATION_AGE_MS = 10 * 60_000;
-const MAX_HARMLESS_CLOCK_ERROR_MS = 24 * 60 * 60_000;
+const CAUTION_LOCATION_AGE_MS = 10 * 60_000;
+const CAUTION_CLOCK_ERROR_MS = 24 * 60 * 60_000;
 
 interface ShownCapture {
   label: string;
@@ -44,7 +44,7 @@ function getClockMismatchWarning(captures: ShownCapture[]): Warning | null {
   return {
     code: 'clock_mismatch',
     detail: `The phone’s clock was off by about ${formatDuration(errorMs)} for ${listLabels(affected)}. The server’s time is shown instead.`,
-    lowers_verdict: errorMs > MAX_HARMLESS_CLOCK_ERROR_MS,
+    lowers_verdict: errorMs > CAUTION_CLOCK_ERROR_MS,
   };
 }
 
@@ -57,7 +57,7 @@ function getClockUnconfirmedWarning(captures: ShownCapture[], sealedAt: string):
   return {
     code: 'clock_unconfirmed',
     detail: `The phone had restarted since it last reached the server, which can only place ${listLabels(affected)} between ${start} and ${end}.`,
-    lowers_verdict: widest.clock.windowMs > MAX_HARMLESS_CLOCK_ERROR_MS,
+    lowers_verdict: widest.clock.windowMs > CAUTION_CLOCK_ERROR_MS,
   };
 }
 
@@ -78,7 +78,7 @@ function getLocationStaleWarning(captures: ShownCapture[]): Warning | null {
   return {
     code: 'location_stale',
     detail: `The location of ${listLabels(affected)} was measured up to ${formatDuration(ageMs)} earlier.`,
-    lowers_verdict: ageMs > MAX_HARMLESS_LOCATION_AGE_MS,
+    lowers_verdict: ageMs > CAUTION_LOCATION_AGE_MS,
   };
 }
 

@@ -4,7 +4,13 @@ import type { Pack } from '../schemas/pack';
 import type { TimestampOutcome } from '../timestamps/verify-timestamp-token';
 import { getCaptureWarnings } from './capture-warnings';
 import { createLayerReports, type LayerOutcomes } from './layer-reports';
-import { INTEGRITY_LAYERS, type LayerReport, type VerificationReport, type Warning } from './report';
+import {
+  INTEGRITY_LAYERS,
+  type LayerReport,
+  type Timestamp,
+  type VerificationReport,
+  type Warning,
+} from './report';
 
 interface Outcomes extends LayerOutcomes {
   timestamps: TimestampOutcome[];
@@ -13,17 +19,23 @@ interface Outcomes extends LayerOutcomes {
 export function createReport(pack: Pack, outcomes: Outcomes): VerificationReport {
   const layers = createLayerReports(outcomes);
   const warnings = [...getCaptureWarnings(pack), ...getPackWarnings(pack, outcomes)];
+  // Without a valid seal, a genuine chain, or `server_sig` with its tokens, may be copied from another pack.
+  const isSealValid = outcomes.serverChecks.every(({ status }) => status === 'pass');
   return {
     verdict: getVerdict(layers, warnings),
     layers,
     warnings,
     captures: outcomes.hash.captures,
-    device: outcomes.device.facts,
-    timestamps: outcomes.timestamps
-      .filter((outcome) => outcome.isValid)
-      .map(({ authority, time }) => ({ authority, time }))
-      .sort((left, right) => Date.parse(left.time) - Date.parse(right.time)),
+    device: isSealValid ? outcomes.device.facts : null,
+    timestamps: isSealValid ? listValidTimestamps(outcomes.timestamps) : [],
   };
+}
+
+function listValidTimestamps(outcomes: TimestampOutcome[]): Timestamp[] {
+  return outcomes
+    .filter((outcome) => outcome.isValid)
+    .map(({ authority, time }) => ({ authority, time }))
+    .sort((left, right) => Date.parse(left.time) - Date.parse(right.time));
 }
 
 function getVerdict(layers: LayerReport[], warnings: Warning[]): Verdict {

@@ -1,4 +1,5 @@
 import { MISSING_VERDICT_CHECK } from '../attestation/check-integrity-verdict';
+import { formatCount } from '../presentation/format-list';
 import type { LayerName } from '../schemas/layer-result';
 import { createCheck } from './create-check';
 import type { DeviceLayersOutcome } from './device-layers';
@@ -53,5 +54,6 @@ function summarizeChecks(checks: CheckResult[]): string {
   if (checks.includes(MISSING_VERDICT_CHECK)) return 'attestation unavailable';
   const sentences = checks.slice(0, MAX_DETAIL_SENTENCE_COUNT).map(({ detail }) => detail);
   const omittedCount = checks.length - sentences.length;
-  return [...sentences, ...(omittedCount > 0 ? [`The checks list ${omittedCount} more.`] : [])].join(' ');
+  if (omittedCount > 0) sentences.push(`${formatCount(omittedCount, 'more check')} did not pass.`);
+  return sentences.join(' ');
 }

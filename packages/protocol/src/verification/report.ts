@@ -69,8 +69,8 @@ export interface VerificationReport {
   layers: LayerReport[];
   warnings: Warning[];
   captures: CaptureResult[];
-  /** As attested when the device key was generated. Null unless a listed root vouches for the description. */
+  /** As attested when the device key was generated. Null unless the seal and the chain verify. */
   device: DeviceFacts | null;
-  /** The valid timestamp tokens, earliest first. */
+  /** The valid timestamp tokens, earliest first. Empty unless the seal verifies. */
   timestamps: Timestamp[];
 }

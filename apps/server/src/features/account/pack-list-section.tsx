@@ -1,7 +1,7 @@
 import { MAX_SEARCH_LENGTH, type PackList, type PackListQuery, type PackSummary } from '@photo-proof/api';
-import { formatDate } from '@photo-proof/protocol/presentation';
+import { formatDate, getPackTitle } from '@photo-proof/protocol/presentation';
 import type { VNode } from 'preact';
-import { describePack, getPackTitle } from '../retention/describe-pack';
+import { describePack } from '../retention/describe-pack';
 import { Field } from './form-controls';
 
 export type PackFilter = Pick<PackListQuery, 'cursor' | 'q' | 'expires_soon'>;

@@ -1,9 +1,9 @@
 import { formatPrice, type ArchivalQuote } from '@photo-proof/api';
-import { formatCount, formatDate, formatLocalTime } from '@photo-proof/protocol/presentation';
+import { formatCount, formatDate, formatLocalTime, getPackTitle } from '@photo-proof/protocol/presentation';
 import type { VNode } from 'preact';
 import type { Page } from '../../http/send-page';
 import type { CheckoutRow } from '../billing/checkout-row';
-import { describePack, getPackTitle } from '../retention/describe-pack';
+import { describePack } from '../retention/describe-pack';
 import type { LivePack } from '../retention/live-packs';
 import { DeletionForm, type DeletionFormState } from './deletion-form';
 import { Form } from './form-controls';

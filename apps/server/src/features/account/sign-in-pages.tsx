@@ -1,4 +1,5 @@
 import type { Page } from '../../http/send-page';
+import { CODE_LIFETIME_MINUTES } from '../auth/codes';
 import { Field, Form } from './form-controls';
 
 export interface SignInState {
@@ -47,7 +48,7 @@ export function createSignInPage({ csrfToken, email, emailError, secretError }: 
 export function createCodePage({ csrfToken, email, secretError }: SignInState): Page {
   return {
     title: 'Enter your code',
-    subtitle: `If ${email} has an account, we have sent it a 6-digit code. The code works for 10 minutes.`,
+    subtitle: `If ${email} has an account, we have sent it a 6-digit code. The code works for ${CODE_LIFETIME_MINUTES} minutes.`,
     content: (
       <Form action="/account/code" csrfToken={csrfToken} hiddenValues={{ email }}>
         <Field

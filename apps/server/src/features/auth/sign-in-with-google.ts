@@ -45,7 +45,7 @@ async function verifyGoogleAccount(
 }
 
 /** Google verifies any other address only once, and the mailbox may have changed owner since. */
-function isEmailVouchedByGoogle({ email, isEmailVerified, hostedDomain }: GoogleAccount): boolean {
+function isGoogleAuthoritative({ email, isEmailVerified, hostedDomain }: GoogleAccount): boolean {
   return email.endsWith('@gmail.com') || (isEmailVerified && hostedDomain !== null);
 }
 
@@ -53,7 +53,7 @@ async function findOrCreateLinkedUser(
   { database, clock }: AuthDependencies,
   account: GoogleAccount,
 ): Promise<AuthenticatedUser | undefined> {
-  if (isEmailVouchedByGoogle(account)) {
+  if (isGoogleAuthoritative(account)) {
     await insertUser(database, { email: account.email, googleSubject: account.subject }, clock.now());
   }
   return findUser(database, 'google_subject', account.subject);

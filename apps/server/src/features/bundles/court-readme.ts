@@ -47,7 +47,7 @@ If the service is gone, look for that fingerprint in an archived copy of its
 
 STEP 2: VERIFY
 
-Unpack the zip. In this folder, with Node.js 20 or later and no network, run:
+Unpack the zip. In this folder, with Node.js 20.19 or later and no network, run:
 
   node verify.mjs . --keys keys.json
 

@@ -24,7 +24,7 @@ Save these two files now, and keep them with the zip:
   ${publicUrl}/verify.mjs
   ${publicUrl}/keys  (save it as keys.json)
 
-With Node.js 20 or later, and no network, run:
+With Node.js 20.19 or later, and no network, run:
 
   node verify.mjs <this zip> --keys keys.json
 

@@ -2,14 +2,13 @@ import {
   getMediaPath,
   verifyPack,
   type CaptureRecord,
-  type CaptureStatus,
   type FileDigest,
   type TrustDocument,
 } from '@photo-proof/protocol';
 import {
-  CAPTURE_STATUS_TITLES,
   getCaptureLabel,
-  isLayerPassing,
+  getSignedCaptureStatus,
+  type SignedCaptureStatus,
   type VerifiedPack,
 } from '@photo-proof/protocol/presentation';
 import pLimit from 'p-limit';
@@ -34,7 +33,7 @@ export interface Exhibit {
   label: string;
   /** In the zip and the court bundle. */
   path: string;
-  status: CaptureStatus | 'signature_invalid';
+  status: SignedCaptureStatus;
 }
 
 export interface CheckedPack extends SharedPack, VerifiedPack {
@@ -46,11 +45,6 @@ export interface CheckedShare extends Share {
   trustDocument: TrustDocument;
   checkedAt: Date;
 }
-
-export const EXHIBIT_STATUS_TITLES: Record<Exhibit['status'], string> = {
-  ...CAPTURE_STATUS_TITLES,
-  signature_invalid: 'A signature is not valid',
-};
 
 async function hashStoredFiles(
   { storage }: Dependencies,
@@ -65,9 +59,8 @@ async function hashStoredFiles(
 }
 
 function listExhibits(share: Share, packIndex: number, { pack, report }: VerifiedPack): Exhibit[] {
-  // A matching hash means nothing unless the signatures over it hold.
-  const areSignaturesValid = isLayerPassing(report, 'server') && isLayerPassing(report, 'device_sign');
-  return report.captures.flatMap(({ ordinal, status }): Exhibit[] => {
+  return report.captures.flatMap((capture): Exhibit[] => {
+    const { ordinal } = capture;
     const record = pack.captures[ordinal - 1];
     if (!record) return [];
     return [
@@ -78,7 +71,7 @@ function listExhibits(share: Share, packIndex: number, { pack, report }: Verifie
         number: share.collection ? `${packIndex + 1}-${ordinal}` : String(ordinal),
         label: getCaptureLabel(record.kind, ordinal),
         path: getPackPathPrefix(share, packIndex) + getMediaPath(record),
-        status: status === 'unchanged' && !areSignaturesValid ? 'signature_invalid' : status,
+        status: getSignedCaptureStatus(capture, report),
       },
     ];
   });

@@ -1,7 +1,7 @@
-import { findCapturePairs, formatLocalTime } from '@photo-proof/protocol/presentation';
+import { findCapturePairs, formatLocalTime, getPackTitle } from '@photo-proof/protocol/presentation';
 import type { Dependencies } from '../../dependencies';
 import { renderMap } from '../maps/render-map';
-import { getPackTitle, getShareTitle } from './describe-share';
+import { getShareTitle } from './describe-share';
 import { drawPageFrames } from './layout/page-frame';
 import { createSheet, startPage, type Paper } from './layout/sheet';
 import { createPictureLoader } from './load-pictures';
@@ -61,7 +61,7 @@ async function appendCollectionReport(report: Report, map: Buffer | null): Promi
   const packPageNumbers: number[] = [];
   for (const [index, checkedPack] of share.packs.entries()) {
     const packLabel = `Pack ${index + 1} of ${share.packs.length}`;
-    const title = getPackTitle(checkedPack.pack);
+    const title = getPackTitle(checkedPack.pack.manifest);
     startPage(sheet, { section: packLabel, subject: title }, { hasHeader: false });
     sheet.document.outline.addItem(`${index + 1}. ${title}`);
     packPageNumbers.push(sheet.pageHeaders.length);

@@ -1,9 +1,9 @@
 import { utc } from '@date-fns/utc';
-import { formatCount, formatLocalTime } from '@photo-proof/protocol/presentation';
+import { formatCount, formatLocalTime, getPackTitle } from '@photo-proof/protocol/presentation';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { signUrl, type UrlSigner } from '../../http/signed-urls';
 import { addDuration } from '../plans/add-duration';
-import { describePack, getPackTitle } from './describe-pack';
+import { describePack } from './describe-pack';
 import { PAYMENT_GRACE_DAYS } from './is-pack-live';
 import type { LivePack } from './live-packs';
 

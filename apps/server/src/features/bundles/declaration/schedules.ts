@@ -1,21 +1,19 @@
 import {
+  CAPTURE_STATUS_TITLES,
   describeCaptureTime,
   describeDevice,
+  describeLayer,
   describeLocation,
   formatLocalTime,
+  getPackTitle,
   LAYER_STATUS_TITLES,
   LAYER_TEXT,
   VERDICT_TITLES,
   WARNING_TITLES,
 } from '@photo-proof/protocol/presentation';
 import { HeadingLevel, type Paragraph, type Table } from 'docx';
-import { describeContents, getPackTitle, listIdentifiers } from '../../reports/describe-share';
-import {
-  EXHIBIT_STATUS_TITLES,
-  type CheckedPack,
-  type CheckedShare,
-  type Exhibit,
-} from '../../reports/verify-share';
+import { describeContents, listIdentifiers } from '../../reports/describe-share';
+import type { CheckedPack, CheckedShare, Exhibit } from '../../reports/verify-share';
 import { createHeading, createTable } from './docx-parts';
 
 function createPackTable({ pack, report }: CheckedPack): Table {
@@ -23,7 +21,7 @@ function createPackTable({ pack, report }: CheckedPack): Table {
     ({ authority, time }) => `${formatLocalTime(time)}, by ${authority}`,
   );
   return createTable([
-    ['Title', getPackTitle(pack)],
+    ['Title', getPackTitle(pack.manifest)],
     ['Contents', describeContents(pack)],
     ['Taken by (self-declared)', pack.manifest.capturer_name ?? 'No name given'],
     ['Phone model', pack.manifest.device_model ?? 'Not recorded'],
@@ -32,9 +30,9 @@ function createPackTable({ pack, report }: CheckedPack): Table {
     ['Independent timestamp', timestamps.join('; ') || 'None'],
     ...listIdentifiers(pack),
     ['Verdict', VERDICT_TITLES[report.verdict]],
-    ...report.layers.map(({ layer, status, detail }): [string, string] => [
-      LAYER_TEXT[layer].title,
-      `${LAYER_STATUS_TITLES[status]}: ${detail}`,
+    ...report.layers.map((layerReport): [string, string] => [
+      LAYER_TEXT[layerReport.layer].title,
+      `${LAYER_STATUS_TITLES[layerReport.status]}: ${describeLayer(layerReport).join(' · ')}`,
     ]),
     ...report.warnings.map(({ code, detail }): [string, string] => [
       'Warning',
@@ -47,10 +45,10 @@ function createExhibitTable({ record, sealedAt, path, status }: Exhibit): Table 
   const time = describeCaptureTime(record, sealedAt);
   return createTable([
     ['File', `${path} (${record.bytes.toLocaleString('en')} bytes)`],
-    ['Sealed SHA-256', record.sha256],
+    ['Recorded SHA-256', record.sha256],
     ['Taken', `${time.text}. ${time.note ?? 'By the phone’s clock, which agreed with the server’s.'}`],
     ['Position', describeLocation(record)],
-    ['Server’s result', EXHIBIT_STATUS_TITLES[status]],
+    ['Server’s result', CAPTURE_STATUS_TITLES[status]],
   ]);
 }
 

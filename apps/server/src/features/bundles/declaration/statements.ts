@@ -1,10 +1,11 @@
 import {
+  describeUnavailablePacks,
   formatCount,
   formatLocalTime,
   getWorstVerdict,
+  UNSEALED_GROUPING_NOTICE,
   VERDICT_TITLES,
 } from '@photo-proof/protocol/presentation';
-import { describeUnavailablePacks } from '../../reports/describe-share';
 import type { CheckedShare } from '../../reports/verify-share';
 
 export interface StatementGroup {
@@ -20,10 +21,9 @@ function listRecordStatements({ packs, collection }: CheckedShare): string[] {
     `This declaration concerns the ${formatCount(exhibitCount, 'electronic file')} that Schedule B identifies by exhibit number, size and SHA-256 hash value, and the ${formatCount(packs.length, 'sealed proof pack')} that Schedule A describes. The pictures in the accompanying report.pdf are reduced copies of those files.`,
     redactedCount > 0 &&
       `The owner withheld ${formatCount(redactedCount, 'other sealed capture')} from this set. [State the reason, if known.]`,
-    collection &&
-      'The owner chose which packs to group together. Each pack is sealed separately; the grouping is not sealed.',
+    collection && UNSEALED_GROUPING_NOTICE,
     !!collection?.unavailablePackCount &&
-      `${describeUnavailablePacks(collection.unavailablePackCount)}. [State the reason, if known.]`,
+      `${describeUnavailablePacks(collection.unavailablePackCount)} [State the reason, if known.]`,
     '[If you took the pictures or saw the scene: state when and where, and whether the exhibits fairly and accurately show it. Otherwise delete this paragraph.]',
   ].filter((statement) => typeof statement === 'string');
 }

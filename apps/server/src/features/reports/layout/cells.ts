@@ -4,7 +4,7 @@ import type { Sheet } from './sheet';
 import { createText, TEXT_STYLES, type TextStyle } from './text';
 
 export const RULE_WIDTH = 0.6;
-export const CELL_PADDING = 7;
+const CELL_PADDING = 7;
 
 export interface Cell {
   /** The cells without a width share what the others leave. */

@@ -6,8 +6,8 @@ export type Paper = 'letter' | 'a4';
 /** Office printers cannot reach the edge, and courts stamp filings along the top. */
 export const PAGE_MARGIN = 42;
 export const HEADER_HEIGHT = 22;
-export const FOOTER_HEIGHT = 20;
-export const BLOCK_GAP = 10;
+const FOOTER_HEIGHT = 20;
+const BLOCK_GAP = 10;
 
 export interface PageHeader {
   section: string;

@@ -1,17 +1,20 @@
 import {
   describeCaptureTime,
+  describeUnavailablePacks,
   formatList,
+  getPackTitle,
+  UNSEALED_GROUPING_NOTICE,
   VERDICT_TITLES,
   WARNING_TITLES,
 } from '@photo-proof/protocol/presentation';
 import { COLORS } from '../../typesetting/colors';
-import { describeContents, describeUnavailablePacks, getPackTitle, getShareTitle } from '../describe-share';
+import { describeContents, getShareTitle } from '../describe-share';
 import { stackBlocks, type Block } from '../layout/blocks';
 import { createLabel, createRow } from '../layout/cells';
 import { createTitleBand } from '../layout/page-frame';
 import { appendRows, type Sheet } from '../layout/sheet';
 import { createStatus, TONE_BY_VERDICT } from '../layout/status';
-import { createText, joinLines, TEXT_STYLES } from '../layout/text';
+import { createText, TEXT_STYLES } from '../layout/text';
 import type { Report } from '../report';
 import type { CheckedPack } from '../verify-share';
 import { createNoticeRow, createVerdictRow } from './verdict';
@@ -45,17 +48,12 @@ export function appendCollectionSummary(report: Report): void {
     createVerdictRow(sheet, share.packs),
     ...createWarningSummaryRows(report),
     unavailableCount > 0 &&
-      createNoticeRow(
-        sheet,
-        'note',
-        'Not every pack is shown',
-        `${describeUnavailablePacks(unavailableCount)}.`,
-      ),
+      createNoticeRow(sheet, 'note', 'Not every pack is shown', describeUnavailablePacks(unavailableCount)),
     createNoticeRow(
       sheet,
       'note',
       'The grouping is not sealed',
-      'The owner chose this name and these packs. Each pack is verified by itself, and the verdict above is the worst among them.',
+      `${UNSEALED_GROUPING_NOTICE} The verdict above is that of the worst pack.`,
     ),
   ]);
 }
@@ -76,7 +74,7 @@ function createPackRow(
     {
       createContent: (width) =>
         stackBlocks([
-          createText(sheet, joinLines(getPackTitle(pack)), TEXT_STYLES.strong, width),
+          createText(sheet, getPackTitle(pack.manifest), TEXT_STYLES.strong, width),
           createText(sheet, description, TEXT_STYLES.muted, width),
         ]),
     },

@@ -1,4 +1,8 @@
-import { describeCaptureTime, describeLocation } from '@photo-proof/protocol/presentation';
+import {
+  CAPTURE_STATUS_TITLES,
+  describeCaptureTime,
+  describeLocation,
+} from '@photo-proof/protocol/presentation';
 import { placeBlocks, stackBlocks, type Block } from '../layout/blocks';
 import { createFact, createRow, type Fact } from '../layout/cells';
 import { appendBlock, getPageShareHeight, type Sheet } from '../layout/sheet';
@@ -6,7 +10,7 @@ import { createStatus, type Tone } from '../layout/status';
 import { createText, joinLines, TEXT_STYLES } from '../layout/text';
 import type { Picture } from '../load-pictures';
 import type { Report } from '../report';
-import { EXHIBIT_STATUS_TITLES, type Exhibit } from '../verify-share';
+import type { Exhibit } from '../verify-share';
 import { createPictureCell } from './picture';
 
 /** Holds a SHA-256 in two lines of 32 digits. */
@@ -18,7 +22,7 @@ export function getExhibitTitle({ hasExhibitNumbers }: Report, { number, label }
 
 export function createExhibitStatus(sheet: Sheet, { status }: Exhibit, width: number): Block {
   const tone: Tone = status === 'unchanged' ? 'pass' : status === 'not_supplied' ? 'unknown' : 'fail';
-  return createStatus(sheet, tone, EXHIBIT_STATUS_TITLES[status], width);
+  return createStatus(sheet, tone, CAPTURE_STATUS_TITLES[status], width);
 }
 
 function breakBeforeParenthesis(text: string): string {
@@ -36,7 +40,7 @@ function listFacts({ record, sealedAt, path }: Exhibit): Fact[] {
       style: TEXT_STYLES.code,
       note: `${record.bytes.toLocaleString('en')} bytes`,
     },
-    { label: 'Sealed SHA-256', value: record.sha256, style: TEXT_STYLES.code },
+    { label: 'Recorded SHA-256', value: record.sha256, style: TEXT_STYLES.code },
   ];
 }
 

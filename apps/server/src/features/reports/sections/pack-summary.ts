@@ -2,23 +2,22 @@ import {
   describeCaptureTime,
   describeDevice,
   describeLocation,
+  describeUnsealedDetails,
   formatLocalTime,
+  getPackTitle,
 } from '@photo-proof/protocol/presentation';
-import { describeContents, getPackTitle } from '../describe-share';
+import { describeContents } from '../describe-share';
 import { stackBlocks } from '../layout/blocks';
 import { createFactRow, createLabel, type Fact } from '../layout/cells';
 import { createTitleBand } from '../layout/page-frame';
 import { appendRows, type Sheet } from '../layout/sheet';
 import { createText, joinLines, TEXT_STYLES } from '../layout/text';
 import type { CheckedPack, Exhibit } from '../verify-share';
-import { createVerdictRow, createWarningRows } from './verdict';
+import { createNoticeRow, createVerdictRow, createWarningRows } from './verdict';
 
 function getTimeFact({ label, record, sealedAt }: Exhibit): Fact {
-  return {
-    label: `${label} taken`,
-    value: describeCaptureTime(record, sealedAt).text,
-    style: TEXT_STYLES.small,
-  };
+  const { text, note } = describeCaptureTime(record, sealedAt);
+  return { label: `${label} taken`, value: text, note, style: TEXT_STYLES.small };
 }
 
 export function appendTitleBlock(sheet: Sheet, { pack, report, exhibits }: CheckedPack): void {
@@ -55,15 +54,16 @@ export function appendTitleBlock(sheet: Sheet, { pack, report, exhibits }: Check
       },
     ],
   ];
-  appendRows(
-    sheet,
-    rows.map((facts) => createFactRow(sheet, facts)),
-  );
+  const unsealedNotice = describeUnsealedDetails(report);
+  appendRows(sheet, [
+    unsealedNotice !== null && createNoticeRow(sheet, 'fail', 'Not proven', unsealedNotice),
+    ...rows.map((facts) => createFactRow(sheet, facts)),
+  ]);
 }
 
 export function appendPackVerdict(sheet: Sheet, checkedPack: CheckedPack, bandLabel: string): void {
   appendRows(sheet, [
-    createTitleBand(sheet, bandLabel, getPackTitle(checkedPack.pack)),
+    createTitleBand(sheet, bandLabel, getPackTitle(checkedPack.pack.manifest)),
     createVerdictRow(sheet, [checkedPack]),
     ...createWarningRows(sheet, checkedPack),
   ]);

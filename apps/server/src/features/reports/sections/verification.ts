@@ -1,6 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { LayerReport } from '@photo-proof/protocol';
-import { describeTrustBasis, LAYER_STATUS_TITLES, LAYER_TEXT } from '@photo-proof/protocol/presentation';
+import {
+  describeLayer,
+  describeTrustBasis,
+  LAYER_STATUS_TITLES,
+  LAYER_TEXT,
+} from '@photo-proof/protocol/presentation';
 import { listIdentifiers } from '../describe-share';
 import { placeBlocks, stackBlocks, type Block } from '../layout/blocks';
 import { createLabel, createRow, type Cell } from '../layout/cells';
@@ -16,7 +21,8 @@ function appendTable(sheet: Sheet, heading: string, [firstRow, ...otherRows]: Bl
   appendRows(sheet, [stackBlocks([title, firstRow], 5), ...otherRows]);
 }
 
-function createLayerRow(sheet: Sheet, { layer, status, detail }: LayerReport): Block {
+function createLayerRow(sheet: Sheet, layerReport: LayerReport): Block {
+  const { layer, status } = layerReport;
   const { title, vouchedBy } = LAYER_TEXT[layer];
   return createRow(sheet, [
     {
@@ -27,7 +33,7 @@ function createLayerRow(sheet: Sheet, { layer, status, detail }: LayerReport): B
       createContent: (width) =>
         stackBlocks(
           [
-            createText(sheet, detail, TEXT_STYLES.small, width),
+            createText(sheet, describeLayer(layerReport).join('\n'), TEXT_STYLES.small, width),
             createText(sheet, `Who vouches: ${vouchedBy}`, TEXT_STYLES.muted, width),
           ],
           1,
