@@ -72,6 +72,12 @@ test('verifies signed fields that it does not know', async () => {
   expect(report.verdict).toBe('verified');
 });
 
+test('verifies a device_model longer than this server accepts', async () => {
+  const { report } = await verifySimulatedPack({ manifest: { device_model: 'x'.repeat(201) } });
+
+  expect(report.verdict).toBe('verified');
+});
+
 test.each(['extra', '__proto__'])('hashes an added "%s" field of the evidence', async (key) => {
   const report = await verifyJson(packJson.replace('"platform":', `"${key}":{"a":1},"platform":`));
 

@@ -17,11 +17,19 @@ const knownFieldsSchema = z.object({
   title: createTextSchema(TEXT_LIMITS.title).nullable(),
   note: createTextSchema(TEXT_LIMITS.note).nullable(),
   capturer_name: createTextSchema(TEXT_LIMITS.capturerName).nullable(),
-  device_model: createTextSchema(MAX_DEVICE_TEXT_LENGTH).nullable(),
-  app_version: createTextSchema(MAX_DEVICE_TEXT_LENGTH).nullable(),
+  device_model: z.string().nullable(),
+  app_version: z.string().nullable(),
 });
 
 export const manifestSchema: z.ZodType<Manifest, Manifest> = knownFieldsSchema.loose();
+
+/** The server bounds the two texts that the protocol does not, since its reports print them. */
+export const submittedManifestSchema: z.ZodType<Manifest, Manifest> = knownFieldsSchema
+  .extend({
+    device_model: createTextSchema(MAX_DEVICE_TEXT_LENGTH).nullable(),
+    app_version: createTextSchema(MAX_DEVICE_TEXT_LENGTH).nullable(),
+  })
+  .loose();
 
 export type Manifest = z.infer<typeof knownFieldsSchema>;
 export type Profile = z.infer<typeof profileSchema>;

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { captureRecordSchema } from './capture-record';
 import { biometricProofSchema, evidenceSchema } from './evidence';
-import { manifestSchema, MAX_CAPTURE_COUNT } from './manifest';
+import { manifestSchema, MAX_CAPTURE_COUNT, submittedManifestSchema } from './manifest';
 import { base64Schema, PROTOCOL_VERSION, sha256Schema, timeSchema } from './values';
 
 export const MAX_TIMESTAMP_TOKEN_COUNT = 16;
@@ -27,7 +27,7 @@ export const packSchema = z.object({
 
 /** What the phone has signed once the user taps Done: the body of `PUT /packs/{id}`. */
 export const submissionSchema = z.object({
-  manifest: manifestSchema,
+  manifest: submittedManifestSchema,
   captures: z.array(captureRecordSchema).min(1).max(MAX_CAPTURE_COUNT),
   device_sig: base64Schema,
   biometric: biometricProofSchema.nullable(),
