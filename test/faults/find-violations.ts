@@ -1,6 +1,6 @@
 import { cleanupJob } from '../../apps/server/src/features/files/cleanup-job';
 import { getOriginalKey } from '../../apps/server/src/features/files/storage-keys';
-import { getPreviewKey } from '../../apps/server/src/features/previews/create-previews';
+import { getPreviewKey } from '../../apps/server/src/features/previews/stored-previews';
 import { listStoredFiles } from '../../apps/server/test/support/list-stored-files';
 import { verifyLink } from '../../apps/server/test/support/verify-link';
 

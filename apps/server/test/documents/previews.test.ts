@@ -14,8 +14,8 @@ async function sealPhoto(content) {
   return createSealedPack(await createUser(server), { captures: [{ content }] });
 }
 
-function getPreview(pack, size = 'preview') {
-  return loadPreview(server.dependencies, pack.id, 0, size);
+function getPreview(pack, size = 'preview', dependencies = server.dependencies) {
+  return loadPreview(dependencies, { packId: pack.id, ...pack.submission.captures[0] }, size);
 }
 
 function replaceStage(stage) {
@@ -104,7 +104,7 @@ test('serves a preview that cannot be stored', async () => {
   const pack = await sealPhoto(await createSolidPhoto('red'));
   const dependencies = replaceStage(() => Promise.reject(new Error('no space left on device')));
 
-  const preview = await loadPreview(dependencies, pack.id, 0, 'preview');
+  const preview = await getPreview(pack, 'preview', dependencies);
 
   expect(await sharp(preview).metadata()).toMatchObject({ width: 60 });
 });

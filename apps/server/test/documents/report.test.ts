@@ -1,10 +1,11 @@
 import { randomBytes } from 'node:crypto';
-import { rm, writeFile } from 'node:fs/promises';
+import { copyFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import decodeQrCode from 'jsqr';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
-import { getPreviewKey } from '../../src/features/previews/create-previews';
+import { previewJob } from '../../src/features/previews/preview-job';
+import { getPreviewKey } from '../../src/features/previews/stored-previews';
 import { renderReport } from '../../src/features/reports/render-report';
 import {
   changeStoredByte,
@@ -24,6 +25,10 @@ const server = useTestServer({ trustSimulatedRoot: true });
 
 async function sealNewPack(options) {
   return createSealedPack(await createUser(server), { captures: [NO_FIX], ...options });
+}
+
+function getPreviewPath(pack) {
+  return path.join(server.storageDirectory, getPreviewKey(pack.id, 0, 'preview'));
 }
 
 async function editStoredPack(pack, text, replacement) {
@@ -263,13 +268,32 @@ describe('fresh verification', () => {
 
   test('shows the sealed photo even if its stored preview was swapped', async () => {
     const pack = await sealNewPack({ captures: [{ content: await createSolidPhoto('red') }] });
-    await writeFile(
-      path.join(server.storageDirectory, getPreviewKey(pack.id, 0, 'preview')),
-      await createSolidPhoto('blue'),
-    );
+    await writeFile(getPreviewPath(pack), await createSolidPhoto('blue'));
 
     const { pages } = await downloadReport(server, pack);
 
+    expect(await readStrongestChannel((await pages[1].readImages())[0])).toBe('red');
+  });
+
+  test('shows the sealed photo even if its preview was replaced with that of another photo', async () => {
+    const pack = await sealNewPack({ captures: [{ ...NO_FIX, content: await createSolidPhoto('red') }] });
+    const otherPack = await sealNewPack({ captures: [{ content: await createSolidPhoto('blue') }] });
+    await previewJob.run(server.dependencies, { pack_id: otherPack.id });
+    await copyFile(getPreviewPath(otherPack), getPreviewPath(pack));
+
+    const { pages } = await downloadReport(server, pack);
+
+    expect(await readStrongestChannel((await pages[1].readImages())[0])).toBe('red');
+  });
+
+  test('shows a photo from its stored preview', async () => {
+    const pack = await sealNewPack({ captures: [{ ...NO_FIX, content: await createSolidPhoto('red') }] });
+    const preview = await server.request('GET', `/v/${pack.slug}/previews/0`);
+
+    const { bytes } = await server.request('GET', `/v/${pack.slug}/report.pdf`);
+
+    const { pages } = await readPdf(bytes);
+    expect(bytes.includes(preview.bytes)).toBe(true);
     expect(await readStrongestChannel((await pages[1].readImages())[0])).toBe('red');
   });
 });

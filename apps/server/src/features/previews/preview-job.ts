@@ -1,5 +1,6 @@
 import type { Job } from '../../jobs/job';
-import { createPreviews, getPreviewKey } from './create-previews';
+import { createPreviews } from './create-previews';
+import { getPreviewKey } from './stored-previews';
 
 /** Renders a new pack's previews before its first reader asks for them. */
 export const previewJob: Job<{ pack_id: string }> = {

@@ -1,8 +1,8 @@
 import type { CaptureRecord } from '@photo-proof/protocol';
 import pLimit from 'p-limit';
-import type { Storage } from '../../ports/storage';
 import { readSealedPhoto } from '../previews/read-sealed-photo';
 import { reducePhoto } from '../previews/reduce-photo';
+import { readStoredPreview, type PreviewDependencies } from '../previews/stored-previews';
 import type { Exhibit } from './verify-share';
 
 const DECODE_CONCURRENCY = 3;
@@ -39,11 +39,11 @@ async function reduceToSize(photo: Buffer, maxEdgePixels: number, maxBytes: numb
 }
 
 /**
- * Reduces each picture from original bytes that it has just matched with the sealed hash. Stored previews
- * are not used: nothing seals them, so a swapped one would appear beside a check mark.
+ * Each picture comes from a stored preview whose tag names the sealed hash, or else from original bytes that
+ * have just matched that hash. So a swapped file never appears beside a check mark.
  */
 export function createPictureLoader(
-  storage: Storage,
+  dependencies: PreviewDependencies,
   document: PDFKit.PDFDocument,
   exhibitCount: number,
 ): PictureLoader {
@@ -55,11 +55,17 @@ export function createPictureLoader(
   const limit = pLimit(DECODE_CONCURRENCY);
   const picturesByRecord = new Map<CaptureRecord, Promise<Picture | null>>();
 
-  async function loadPicture({ packId, record, status }: Exhibit): Promise<Picture | null> {
-    if (record.kind !== 'photo' || status !== 'unchanged') return null;
-    const original = await readSealedPhoto(storage, packId, record);
-    if (!original) throw new Error('a stored file changed or was deleted while its report was rendered');
-    const jpeg = await reduceToSize(original, maxEdgePixels, maxBytes);
+  async function loadJpeg({ packId, record }: Exhibit): Promise<Buffer | null> {
+    const preview = await readStoredPreview(dependencies, { ...record, packId }, 'preview');
+    if (preview && preview.length <= maxBytes) return preview;
+    const source = preview ?? (await readSealedPhoto(dependencies.storage, packId, record));
+    if (!source) throw new Error('a stored file changed or was deleted while its report was rendered');
+    return reduceToSize(source, maxEdgePixels, maxBytes);
+  }
+
+  async function loadPicture(exhibit: Exhibit): Promise<Picture | null> {
+    if (exhibit.record.kind !== 'photo' || exhibit.status !== 'unchanged') return null;
+    const jpeg = await loadJpeg(exhibit);
     return jpeg && (document as unknown as ImageOpener).openImage(jpeg);
   }
 

@@ -86,10 +86,10 @@ export async function writeReport(
   share: CheckedShare,
   { paper, hasExhibitNumbers }: ReportOptions,
 ): Promise<SpooledFile> {
-  const { assetsDirectory, storage, settings } = dependencies;
+  const { assetsDirectory, settings } = dependencies;
   const sheet = createSheet(assetsDirectory, paper, getShareTitle(share), share.checkedAt);
   const exhibitCount = share.packs.flatMap(({ exhibits }) => exhibits).length;
-  const loadPicture = createPictureLoader(storage, sheet.document, exhibitCount);
+  const loadPicture = createPictureLoader(dependencies, sheet.document, exhibitCount);
   const report = { sheet, share, loadPicture, hasExhibitNumbers, publicUrl: settings.PUBLIC_URL };
 
   async function layOutPages(): Promise<void> {

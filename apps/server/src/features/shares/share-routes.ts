@@ -114,9 +114,9 @@ export function registerImageRoutes(
     };
     app.get(`${path}/${size}s/:index`, { schema }, async (request, reply) => {
       const grant = await resolveGrant(dependencies, request.params as GrantParams);
-      const { packId, index, mime } = await getGrantedCapture(dependencies, grant, request.params.index);
-      const image = mime === 'image/jpeg' ? await loadPreview(dependencies, packId, index, size) : null;
-      if (!image) throw new ApiError('not_found', `the capture with index ${index} has no ${size}`);
+      const capture = await getGrantedCapture(dependencies, grant, request.params.index);
+      const image = capture.mime === 'image/jpeg' ? await loadPreview(dependencies, capture, size) : null;
+      if (!image) throw new ApiError('not_found', `the capture with index ${capture.index} has no ${size}`);
       return reply.type('image/jpeg').send(image);
     });
   }
