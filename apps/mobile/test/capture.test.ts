@@ -121,7 +121,7 @@ describe('the shutter', () => {
 
     await camera.capturePhoto();
 
-    expect([camera.error, camera.photoCount]).toEqual(['capture_failed', 0]);
+    expect([camera.error, camera.pack.photoCount]).toEqual(['capture_failed', 0]);
   });
 });
 
@@ -260,7 +260,7 @@ describe('a recording', () => {
     const restartedApp = await restartApp(phone);
     await restartedApp.synchronize();
 
-    expect([restartedApp.getCamera(packId).videoCount, listOriginalPaths(phone)]).toEqual([0, []]);
+    expect([restartedApp.getCamera(packId).pack.videoCount, listOriginalPaths(phone)]).toEqual([0, []]);
   });
 });
 

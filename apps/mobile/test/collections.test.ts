@@ -152,7 +152,7 @@ describe('Photograph again', () => {
     const { packId, camera } = await startRetake(app, moveIn.id);
 
     await camera.capturePhoto();
-    await camera.skipGuide();
+    await camera.retake.skipGuide();
     await takePhotos(camera, 2);
 
     const [firstHash, , thirdHash] = listHashes(moveIn);
@@ -170,7 +170,7 @@ describe('Photograph again', () => {
 
     await camera.discard(0);
 
-    expect(camera.guide).toMatchObject({ ordinal: 1, total: 2 });
+    expect(camera.retake.guide).toMatchObject({ ordinal: 1, total: 2 });
   });
 
   test('puts both packs in one collection', async () => {
@@ -215,7 +215,7 @@ describe('Photograph again', () => {
     phone.set({ isOnline: false });
     phone.clearCache();
 
-    const { guide } = (await restartApp(phone)).getCamera(packId);
+    const { guide } = (await restartApp(phone)).getCamera(packId).retake;
 
     expect(guide.uri).toMatch(/^data:image\/jpeg;base64,\/9j\//);
   });
@@ -228,7 +228,7 @@ describe('Photograph again', () => {
 
     const { camera } = await startRetake(await restartApp(phone), id);
 
-    expect(camera.guide.uri).toBe(thumbnailUri);
+    expect(camera.retake.guide.uri).toBe(thumbnailUri);
   });
 
   test('is refused offline for a pack that was never opened', async () => {

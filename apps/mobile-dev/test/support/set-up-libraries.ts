@@ -10,3 +10,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+
+// The preset installs `jest.fn(Date.now)`, which retains every call that React's profiler makes.
+performance.now = Date.now;

@@ -37,8 +37,8 @@ export const CameraScreen = observer(function CameraScreen({ route }: ScreenProp
   const header = (
     <Header
       isSingleLine
-      overline={`${PROFILE_NAMES[store.profile]} pack`}
-      title={store.title ?? UNTITLED_PACK}
+      overline={`${PROFILE_NAMES[store.pack.profile]} pack`}
+      title={store.pack.title ?? UNTITLED_PACK}
     >
       {store.canFinish && !store.isRecording && (
         <IconButton icon="trash" label="Delete pack" color="onBandMuted" onPress={deletePack.run} />

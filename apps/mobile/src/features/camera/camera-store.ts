@@ -1,8 +1,6 @@
-import { PROFILE_LIMITS, type ProfileLimits } from '@photo-proof/api';
-import type { CaptureKind, LocationStatus, Profile } from '@photo-proof/protocol/signing';
+import type { CaptureKind, LocationStatus } from '@photo-proof/protocol/signing';
 import { actionBound, computed, makeObservable, observable, observableRef, runInAction } from 'mobx';
 import type { StoredCapture } from '../../database/captures';
-import { type Guide, saveGuides } from '../../database/unsealed-packs';
 import { reportError } from '../../errors/report-error';
 import type { Unsubscribe } from '../../ports/unsubscribe';
 import type { CollectionChoice, CollectionOption, CollectionStore } from '../collections/collection-store';
@@ -17,8 +15,8 @@ import { type CameraError, toCameraError } from './camera-error';
 import { type CameraItem, listCameraItems } from './camera-item';
 import { CaptureWriter } from './capture-writer';
 import { getNextTitle } from './get-next-title';
-import { getGuideUri } from './guide-images';
 import type { LocationTracker } from './location-tracker';
+import { RetakeStore } from './retake-store';
 import { VideoRecorder } from './video-recorder';
 
 interface Stores {
@@ -32,32 +30,28 @@ interface Stores {
 
 /** The capturing of one pack. A failure sets `error`; only `setCaption` rejects, so that its form keeps the text. */
 export class CameraStore {
-  readonly profile: Profile;
-  readonly title: string | null;
-  readonly limits: ProfileLimits;
+  readonly pack: UnsealedPack;
+  /** Null unless the pack repeats earlier photos. */
+  readonly retake: RetakeStore | null;
   error: CameraError | null = null;
   isFinishing = false;
   recorder: VideoRecorder | null = null;
   readonly #context: UserContext;
   readonly #stores: Stores;
-  readonly #pack: UnsealedPack;
   readonly #writer: CaptureWriter;
   #stopWatchingLocation: Unsubscribe | null = null;
 
   constructor(context: UserContext, stores: Stores, pack: UnsealedPack) {
-    this.profile = pack.profile;
-    this.title = pack.title;
-    this.limits = PROFILE_LIMITS[pack.profile];
+    this.pack = pack;
+    this.retake = pack.guides ? new RetakeStore(context, stores.images, pack) : null;
     this.#context = context;
     this.#stores = stores;
-    this.#pack = pack;
     this.#writer = new CaptureWriter(context.ports, stores, pack);
     makeObservable(this, {
       error: observable,
       isFinishing: observable,
       recorder: observableRef,
       items: computed,
-      guide: computed,
       activate: actionBound,
       deactivate: actionBound,
       close: actionBound,
@@ -67,50 +61,29 @@ export class CameraStore {
       stopRecording: actionBound,
       discard: actionBound,
       setCaption: actionBound,
-      skipGuide: actionBound,
       finish: actionBound,
       finishAndContinue: actionBound,
     });
   }
 
   get items(): CameraItem[] {
-    return listCameraItems(this.#context.ports.files, this.#pack);
-  }
-
-  get photoCount(): number {
-    return this.#pack.photoCount;
-  }
-
-  get videoCount(): number {
-    return this.#pack.videoCount;
-  }
-
-  get isPhotoLimitReached(): boolean {
-    return this.photoCount >= this.limits.maxPhotoCount;
-  }
-
-  get isVideoLimitReached(): boolean {
-    return this.videoCount >= this.limits.maxVideoCount;
+    return listCameraItems(this.#context.ports.files, this.pack);
   }
 
   get canCapturePhoto(): boolean {
-    return this.#isEditable && !this.isRecording && !this.isPhotoLimitReached;
+    return this.#isEditable && !this.isRecording && !this.pack.isPhotoLimitReached;
   }
 
   get canRecordVideo(): boolean {
-    return this.#isEditable && !this.isRecording && !this.isVideoLimitReached;
+    return this.#isEditable && !this.isRecording && !this.pack.isVideoLimitReached;
   }
 
   get canFinish(): boolean {
-    return this.#isEditable && this.#pack.captures.length > 0;
+    return this.#isEditable && this.pack.captures.length > 0;
   }
 
   get isRecording(): boolean {
     return this.recorder !== null;
-  }
-
-  get remainingSeconds(): number | null {
-    return this.recorder?.remainingSeconds ?? null;
   }
 
   get location(): { status: LocationStatus; accuracyM: number | null } {
@@ -119,17 +92,7 @@ export class CameraStore {
   }
 
   get collection(): CollectionOption | null {
-    return this.#stores.collections.findForPack(this.#pack.id);
-  }
-
-  get isRetake(): boolean {
-    return this.#pack.guides !== null;
-  }
-
-  /** The earlier photo that the next photo repeats. */
-  get guide(): (Guide & { uri: string | null }) | null {
-    const [guide] = this.#pack.remainingGuides;
-    return guide ? { ...guide, uri: getGuideUri(this.#context.userId, this.#stores.images, guide) } : null;
+    return this.#stores.collections.findForPack(this.pack.id);
   }
 
   activate(): void {
@@ -149,8 +112,8 @@ export class CameraStore {
   async close(): Promise<void> {
     this.deactivate();
     await Promise.allSettled([this.#writer.waitUntilIdle()]);
-    if (!this.#isEditable || this.#pack.captures.length > 0) return;
-    await this.#catchError(this.#stores.unsealedPacks.delete(this.#pack.id));
+    if (!this.#isEditable || this.pack.captures.length > 0) return;
+    await this.#catchError(this.#stores.unsealedPacks.delete(this.pack.id));
   }
 
   dismissError(): void {
@@ -159,13 +122,14 @@ export class CameraStore {
 
   async capturePhoto(): Promise<void> {
     if (!this.canCapturePhoto) return;
-    await this.#catchError(this.#writer.writePhoto(this.#addCapture('photo', this.guide?.sha256 ?? null)));
+    const capture = this.#addCapture('photo', this.retake?.guide?.sha256 ?? null);
+    await this.#catchError(this.#writer.writePhoto(capture));
   }
 
   /** Resolves when the recording has ended and is stored. */
   async startRecording(): Promise<void> {
     if (!this.canRecordVideo) return;
-    const recorder = new VideoRecorder(this.#context.ports, this.limits.maxVideoDurationMs);
+    const recorder = new VideoRecorder(this.#context.ports, this.pack.limits.maxVideoDurationMs);
     const releaseRecorder = (): void => {
       if (this.recorder === recorder) runInAction(() => (this.recorder = null));
     };
@@ -189,16 +153,9 @@ export class CameraStore {
     if (this.#isEditable) await this.#writer.setCaption(index, text);
   }
 
-  async skipGuide(): Promise<void> {
-    const [skippedGuide] = this.#pack.remainingGuides;
-    if (!this.#pack.guides) return;
-    this.#pack.guides = this.#pack.guides.filter((guide) => guide !== skippedGuide);
-    await this.#catchError(saveGuides(this.#context.ports.database, this.#pack.id, this.#pack.guides));
-  }
-
   /** Finishes the captures that a kill or a failed signature left without a check mark. */
   async recoverCaptures(): Promise<void> {
-    if (!this.#isEditable || this.isRecording || this.#pack.captures.every((capture) => capture.signedFile))
+    if (!this.#isEditable || this.isRecording || this.pack.captures.every((capture) => capture.signedFile))
       return;
     await this.#catchError(this.#writer.completeCaptures());
   }
@@ -217,21 +174,21 @@ export class CameraStore {
   /** Resolves to the id of the next pack, which takes over the guides that are left. */
   async finishAndContinue(choice: CollectionChoice): Promise<string | null> {
     const { collections, unsealedPacks } = this.#stores;
-    const { id, profile, title, note, guides } = this.#pack;
+    const { id, profile, title, note, guides } = this.pack;
     if (!this.canFinish) return null;
     const [isFinished, collection] = await Promise.all([
       this.finish(),
       this.#catchError(collections.assign(id, choice)),
     ]);
     if (!isFinished) return null;
-    const retake = guides ? { guides: this.#pack.remainingGuides } : undefined;
+    const retake = guides ? { guides: this.pack.remainingGuides } : undefined;
     return this.#catchError(
       unsealedPacks.start({ profile, title: getNextTitle(title), note, collection, retake }),
     );
   }
 
   get #isEditable(): boolean {
-    return this.#pack.state === 'capturing' && !this.#pack.status.isDeleted && !this.isFinishing;
+    return this.pack.state === 'capturing' && !this.pack.status.isDeleted && !this.isFinishing;
   }
 
   /** Synchronous, so that the time and position are those of the press and the limit counts it at once. */
@@ -239,7 +196,7 @@ export class CameraStore {
     const { ports, serverClock } = this.#context;
     const { deviceKey, locationTracker } = this.#stores;
     ports.haptics.play('shutter');
-    return this.#pack.addCapture({
+    return this.pack.addCapture({
       kind,
       shutter: {
         ...serverClock.readFields(),
@@ -254,8 +211,8 @@ export class CameraStore {
     const { account, deviceKey } = this.#stores;
     await this.#writer.waitUntilIdle();
     await this.#writer.completeCaptures();
-    if (this.#pack.captures.length === 0) return false;
-    await finishPack(this.#context, this.#pack, await deviceKey.getSigner(), account.capturerName);
+    if (this.pack.captures.length === 0) return false;
+    await finishPack(this.#context, this.pack, await deviceKey.getSigner(), account.capturerName);
     return true;
   }
 

@@ -1,4 +1,4 @@
-import { MAX_FILE_BYTES, PROFILE_LIMITS, VIDEO_DURATION_TOLERANCE_MS } from '@photo-proof/api';
+import { MAX_FILE_BYTES, VIDEO_DURATION_TOLERANCE_MS } from '@photo-proof/api';
 import { encodeCaptureMessage, TEXT_LIMITS } from '@photo-proof/protocol/signing';
 import { KeyedQueue } from '../../concurrency/keyed-queue';
 import {
@@ -121,7 +121,7 @@ export class CaptureWriter {
 
   /** A file that the server would refuse gets no check mark, so the user can take it again on the spot. */
   async #enforceLimits(capture: StoredCapture, { bytes, duration_ms }: FileFields): Promise<void> {
-    const maxDurationMs = PROFILE_LIMITS[this.#pack.profile].maxVideoDurationMs + VIDEO_DURATION_TOLERANCE_MS;
+    const maxDurationMs = this.#pack.limits.maxVideoDurationMs + VIDEO_DURATION_TOLERANCE_MS;
     if (bytes <= MAX_FILE_BYTES[capture.kind] && (duration_ms ?? 0) <= maxDurationMs) return;
     await this.#removeFailedCapture(capture);
     throw new AppError(

@@ -5,12 +5,12 @@ import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
 import { Text } from '../../ui/text';
 import { createStylesHook, GUTTER } from '../../ui/theme';
-import type { CameraStore } from './camera-store';
+import type { RetakeStore } from './retake-store';
 
 const GUIDE_OPACITY = 0.4;
 
 interface GuideOverlayProps {
-  guide: NonNullable<CameraStore['guide']>;
+  guide: NonNullable<RetakeStore['guide']>;
   onSkip: () => void;
 }
 

@@ -22,14 +22,14 @@ export const LimitNotice = observer(function LimitNotice({
   const { clock } = useServices().ports;
   const confirmAudience = useAudienceConfirmation();
   const guardPackLimit = usePackLimitGuard();
-  const { maxPhotoCount, maxVideoCount } = store.limits;
+  const { maxPhotoCount, maxVideoCount } = store.pack.limits;
   const isLimitReached =
-    mode === 'photo' ? store.isPhotoLimitReached : store.isVideoLimitReached && !store.isRecording;
+    mode === 'photo' ? store.pack.isPhotoLimitReached : store.pack.isVideoLimitReached && !store.isRecording;
   const title = `Limit ${mode === 'photo' ? maxPhotoCount : maxVideoCount}`;
   useAnnouncement(isLimitReached ? title : null);
 
   const sealAndContinue = useAction("Couldn't start the next pack", async () => {
-    const collection = store.collection ?? proposeCollection(store.title, clock);
+    const collection = store.collection ?? proposeCollection(store.pack.title, clock);
     if (!(await confirmAudience(collection))) return;
     const packId = await store.finishAndContinue(collection);
     // The same route stays mounted, so the camera keeps running with its torch and zoom.

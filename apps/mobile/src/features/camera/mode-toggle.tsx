@@ -22,8 +22,8 @@ export const ModeToggle = observer(function ModeToggle({
   const styles = useStyles();
   const { haptics } = useServices().ports;
   const options = [
-    { kind: 'photo', label: 'Photo', count: store.photoCount, limit: store.limits.maxPhotoCount },
-    { kind: 'video', label: 'Video', count: store.videoCount, limit: store.limits.maxVideoCount },
+    { kind: 'photo', label: 'Photo', count: store.pack.photoCount, limit: store.pack.limits.maxPhotoCount },
+    { kind: 'video', label: 'Video', count: store.pack.videoCount, limit: store.pack.limits.maxVideoCount },
   ] as const;
 
   function selectMode(kind: CaptureKind): void {

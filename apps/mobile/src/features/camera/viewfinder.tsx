@@ -38,17 +38,17 @@ export const Viewfinder = observer(function Viewfinder({
   return (
     <View style={styles.frame}>
       {children}
-      {store.guide && mode === 'photo' && !store.isPhotoLimitReached && (
-        <GuideOverlay guide={store.guide} onSkip={store.skipGuide} />
+      {store.retake?.guide && mode === 'photo' && !store.pack.isPhotoLimitReached && (
+        <GuideOverlay guide={store.retake.guide} onSkip={store.retake.skipGuide} />
       )}
       <View style={styles.indicators}>
         <StatusLabel isFilled {...getLocationStatus(store.location)} />
         {isMuted && <StatusLabel isFilled tone="caution" icon="warning" label="No sound" />}
-        {store.remainingSeconds !== null && (
+        {store.recorder && (
           <View style={styles.countdown}>
             <View style={styles.recordingMark} />
             <Text role="timer" variant="counter">
-              {formatDuration(store.remainingSeconds * 1000)} left
+              {formatDuration(store.recorder.remainingSeconds * 1000)} left
             </Text>
           </View>
         )}
@@ -62,7 +62,7 @@ export const Viewfinder = observer(function Viewfinder({
             action={{ label: 'OK', onPress: store.dismissError }}
           />
         )}
-        {store.isRetake && !store.guide && (
+        {store.retake && !store.retake.guide && (
           <Banner tone="pass" message="That was the last earlier photo. Add more, or tap Done." />
         )}
         <LimitNotice store={store} mode={mode} />

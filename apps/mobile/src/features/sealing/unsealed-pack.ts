@@ -1,3 +1,4 @@
+import { PROFILE_LIMITS, type ProfileLimits } from '@photo-proof/api';
 import { getMediaPath, MIME_BY_KIND, type Profile } from '@photo-proof/protocol/signing';
 import { action, computed, makeObservable, observableRef } from 'mobx';
 import type { StoredCapture } from '../../database/captures';
@@ -65,6 +66,18 @@ export class UnsealedPack {
 
   get videoCount(): number {
     return this.captures.length - this.photoCount;
+  }
+
+  get limits(): ProfileLimits {
+    return PROFILE_LIMITS[this.profile];
+  }
+
+  get isPhotoLimitReached(): boolean {
+    return this.photoCount >= this.limits.maxPhotoCount;
+  }
+
+  get isVideoLimitReached(): boolean {
+    return this.videoCount >= this.limits.maxVideoCount;
   }
 
   get thumbnailUri(): string | null {
