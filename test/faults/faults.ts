@@ -44,7 +44,7 @@ async function failStorageWrite(cluster, random) {
 
 function dropUpload(cluster) {
   const isUpload = ({ url }) => url.startsWith('/uploads/');
-  return interceptExchange(cluster, isUpload, ({ incoming, outgoing, upstream }) => {
+  return interceptExchange(cluster, isUpload, ({ outgoing, upstream }) => {
     const write = upstream.write.bind(upstream);
     let isTruncated = false;
     upstream.end = () => {};

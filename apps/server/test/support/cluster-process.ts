@@ -3,7 +3,6 @@ import { createFakeAttestor } from '../../dev/fake-attestor';
 import { createFakeBilling } from '../../dev/fake-billing';
 import { createFakeGoogleIdentity } from '../../dev/fake-google-identity';
 import { createFakeRevocationSource } from '../../dev/fake-revocation-source';
-import { ASSETS_DIRECTORY } from '../../scripts/output-directories';
 import { createDiskStorage } from '../../src/adapters/disk-storage';
 import { closeOnSignal } from '../../src/close-on-signal';
 import { createLogger } from '../../src/logger';
@@ -23,7 +22,7 @@ clock.set(process.env.TEST_START_TIME);
 const server = await startServer({
   settings: parseSettings(settingsSchema, process.env),
   logger: createLogger('info'),
-  assetsDirectory: ASSETS_DIRECTORY,
+  assetsDirectory: process.env.TEST_ASSETS_DIRECTORY,
   developmentRootFingerprints: [],
   attestor: createFakeAttestor(),
   billing: createFakeBilling(),

@@ -1,14 +1,13 @@
 import { randomUUID } from 'node:crypto';
+import { rm } from 'node:fs/promises';
 import path from 'node:path';
 import { sql } from 'kysely';
 import { DEVELOPMENT_ENVIRONMENT, generateSecrets } from '../../dev/development-environment';
+import { bundleClusterProcess } from './bundle-cluster-process';
 import { startRoundRobinProxy } from './round-robin-proxy';
 import { sendRequest } from './send-request';
 import { startNodeServer } from './start-node-server';
 import { startTestServer } from './test-server';
-
-const ENTRY_PATH = path.join(import.meta.dirname, 'cluster-process.ts');
-const ROOT_DIRECTORY = path.resolve(import.meta.dirname, '../../../..');
 
 /**
  * Server processes on one database and one storage directory, behind a round-robin proxy. It has the fields of
@@ -18,6 +17,7 @@ export async function startCluster() {
   const processes = [];
   const exitedProcesses = [];
   const messages = [];
+  const bundleDirectory = await bundleClusterProcess();
   const proxy = await startRoundRobinProxy(processes);
   const environment = {
     ...DEVELOPMENT_ENVIRONMENT,
@@ -29,8 +29,7 @@ export async function startCluster() {
 
   async function addProcess(extraEnvironment) {
     const applicationName = randomUUID();
-    const serverProcess = await startNodeServer(['--import', 'tsx', ENTRY_PATH], {
-      cwd: ROOT_DIRECTORY,
+    const serverProcess = await startNodeServer([path.join(bundleDirectory, 'cluster-process.mjs')], {
       env: {
         ...process.env,
         ...environment,
@@ -39,6 +38,7 @@ export async function startCluster() {
         DATABASE_URL: server.databaseUrl,
         PGAPPNAME: applicationName,
         STORAGE_DIRECTORY: server.storageDirectory,
+        TEST_ASSETS_DIRECTORY: server.dependencies.assetsDirectory,
         TEST_START_TIME: server.clock.now().toISOString(),
         ...extraEnvironment,
       },
@@ -77,7 +77,7 @@ export async function startCluster() {
     async close() {
       proxy.close();
       await killProcesses();
-      await server.close();
+      await Promise.all([server.close(), rm(bundleDirectory, { recursive: true })]);
     },
   };
 }
