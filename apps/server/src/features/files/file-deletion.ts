@@ -1,10 +1,12 @@
 import { sql } from 'kysely';
-import pLimit from 'p-limit';
 import type { Database } from '../../database/database';
 import type { Dependencies } from '../../dependencies';
 import { getPackDirectory } from './storage-keys';
 
-const DELETION_CONCURRENCY = 4;
+type DeletionDependencies = Pick<Dependencies, 'database' | 'storage' | 'logger'>;
+
+/** The packs of a batch are deleted at once, in one transaction. */
+const BATCH_SIZE = 25;
 
 /**
  * Records, in the transaction that removes the packs, that their files must go. Files are deleted only on
@@ -21,31 +23,48 @@ export async function requestFileDeletion(
   `.execute(transaction);
 }
 
+/** Holds the requests' row locks, so that no pack id is used again while its directory is being deleted. */
+function deleteBatch(
+  { database, storage, logger }: DeletionDependencies,
+  packIds: string[],
+): Promise<string[]> {
+  function logFailure(err: unknown): string[] {
+    logger.warn({ err }, 'file deletion failed; the cleanup job will retry');
+    return [];
+  }
+
+  async function deleteDirectories(transaction: Database): Promise<string[]> {
+    const requests = await transaction
+      .selectFrom('file_deletions')
+      .select('pack_id')
+      .where('pack_id', 'in', packIds)
+      // Locking in the order of the ids keeps two runs from deadlocking.
+      .orderBy('pack_id')
+      .forUpdate()
+      .execute();
+    const results = await Promise.all(
+      requests.map(({ pack_id }) =>
+        storage.deleteDirectory(getPackDirectory(pack_id)).then(() => [pack_id], logFailure),
+      ),
+    );
+    return results.flat();
+  }
+
+  return database.transaction().execute(deleteDirectories).catch(logFailure);
+}
+
 /**
  * Deletes the files of packs whose deletion was requested, and returns the ids that it finished. It logs
  * a failure instead of rejecting, since the cleanup job tries again.
  */
 export async function deleteRequestedFiles(
-  { database, storage, logger }: Pick<Dependencies, 'database' | 'storage' | 'logger'>,
+  dependencies: DeletionDependencies,
   packIds: string[],
 ): Promise<string[]> {
   const finishedPackIds: string[] = [];
-  await pLimit(DELETION_CONCURRENCY).map(packIds, async (packId) => {
-    try {
-      await database.transaction().execute(async (transaction) => {
-        const request = await transaction
-          .selectFrom('file_deletions')
-          .select('pack_id')
-          .where('pack_id', '=', packId)
-          .forUpdate()
-          .executeTakeFirst();
-        if (request) await storage.deleteDirectory(getPackDirectory(packId));
-      });
-      finishedPackIds.push(packId);
-    } catch (err) {
-      logger.warn({ err }, 'file deletion failed; the cleanup job will retry');
-    }
-  });
+  for (let offset = 0; offset < packIds.length; offset += BATCH_SIZE) {
+    finishedPackIds.push(...(await deleteBatch(dependencies, packIds.slice(offset, offset + BATCH_SIZE))));
+  }
   return finishedPackIds;
 }
 
