@@ -2,7 +2,13 @@ import { truncate } from 'node:fs/promises';
 import { decodeBase64 } from '@photo-proof/protocol';
 import { createSimulatedTimestampAuthority } from '@photo-proof/protocol/dev/timestamp-authority';
 import { describe, expect, test } from 'vitest';
-import { changeStoredByte, createSealedPack, getStoredFilePath } from '../../server/test/support/packs';
+import {
+  changeStoredByte,
+  createSealedPack,
+  getStoredFilePath,
+  sealPack,
+  uploadPack,
+} from '../../server/test/support/packs';
 import { useTestServer } from '../../server/test/support/use-test-server';
 import { createUser } from '../../server/test/support/users';
 import {
@@ -90,6 +96,29 @@ describe('verdict', () => {
 
     expect(await readVerdict(page)).toBe('failed');
     expect(await readCaptureStatuses(page)).toEqual(['unproven', 'unproven']);
+  });
+
+  test('marks a backdated seal time as not proven', async () => {
+    const pack = await sealTwoPhotos();
+    const { body: json } = await server.request('GET', `${pack.verifyUrl}/pack.json`);
+    json.seal.sealed_at = '2020-01-05T21:00:00.000Z';
+    const page = await createPage();
+    await page.route('**/pack.json', (route) => route.fulfill({ json }));
+
+    await page.goto(pack.verifyUrl);
+
+    expect(await page.getByText('No valid seal covers').innerText()).toBe(
+      'Not proven. These details are what the pack says of itself. No valid seal covers them all.',
+    );
+  });
+
+  test('shows the attested hardware when only the integrity verdict is missing', async () => {
+    const user = await createUser(server);
+    const { body: seal } = await sealPack(user, await uploadPack(user), null);
+
+    const page = await openReport(seal.verify_url);
+
+    expect(await page.getByRole('main').innerText()).toContain('Secure hardware (TEE), Android 15');
   });
 
   test('shows a warning beside the verdict', async () => {

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { verifyPack } from '../src';
+import { createSimulatedTimestampAuthority } from '../dev/simulated-timestamp-authority';
+import { decodeBase64 } from '../src';
 import {
   describeCaptureTime,
   describeDevice,
@@ -17,6 +18,14 @@ const SEALED_AT = '2027-01-05T17:05:00.000Z';
 
 function createRecord(overrides = {}) {
   return { ...readPackDirectory().pack.captures[0], ...overrides };
+}
+
+function verifyTimestampedPack(time) {
+  const authority = createSimulatedTimestampAuthority({ getTime: () => new Date(time) });
+  return verifySimulatedPack({}, ({ pack, trustDocument }) => {
+    pack.timestamp_tokens = [authority.issueToken(decodeBase64(pack.server_sig))];
+    trustDocument.timestamp_root_certificates = [authority.rootCertificate];
+  });
 }
 
 test.each([
@@ -67,13 +76,13 @@ test('attributes the integrity verdict to Google through the server', () => {
 });
 
 test('the seal time rests on the server without a timestamp token', async () => {
-  const { report } = await verifySimulatedPack();
+  const verifiedPack = await verifySimulatedPack();
 
-  expect(describeTrustBasis(report).serverAsserted).toContain('The time at which the pack was sealed.');
+  expect(describeTrustBasis(verifiedPack).serverAsserted).toContain('The time at which the pack was sealed.');
 });
 
 test('a timestamp token moves the time to what the reader proved', async () => {
-  const { proved, serverAsserted } = describeTrustBasis(await verifyPack(readPackDirectory()));
+  const { proved, serverAsserted } = describeTrustBasis(await verifyTimestampedPack('2027-01-05T17:05:02Z'));
 
   expect(proved.at(-1)).toContain(
     'existed by 5 January 2027, 17:05:02 (UTC). That time does not rest on Photo Proof’s word.',
@@ -81,16 +90,30 @@ test('a timestamp token moves the time to what the reader proved', async () => {
   expect(serverAsserted).not.toContain('The time at which the pack was sealed.');
 });
 
-test('claims nothing as proved under an invalid seal', async () => {
-  const { report } = await verifySimulatedPack({}, ({ trustDocument }) => (trustDocument.server_keys = []));
+test('the seal time rests on the server when the timestamp token is weeks later', async () => {
+  const { serverAsserted } = describeTrustBasis(await verifyTimestampedPack('2027-01-26T17:05:00Z'));
 
-  expect(describeTrustBasis(report)).toMatchObject({ proved: [], serverAsserted: [] });
+  expect(serverAsserted).toContain(
+    'That the pack was sealed about 21 days before its independent timestamp.',
+  );
+});
+
+test('the capture times of an unattested phone are not proved', async () => {
+  const { notProved } = describeTrustBasis(await verifySimulatedPack({ integrity: null }));
+
+  expect(notProved).toContain('When the captures were taken, except that it was before the seal.');
+});
+
+test('claims nothing as proved under an invalid seal', async () => {
+  const verifiedPack = await verifySimulatedPack({}, ({ trustDocument }) => (trustDocument.server_keys = []));
+
+  expect(describeTrustBasis(verifiedPack)).toMatchObject({ proved: [], serverAsserted: [] });
 });
 
 test('claims no secure hardware for a simulated device', async () => {
-  const { report } = await verifySimulatedPack({ isDevelopmentRoot: true });
+  const verifiedPack = await verifySimulatedPack({ isDevelopmentRoot: true });
 
-  expect(describeTrustBasis(report).proved.join(' ')).not.toContain('secure hardware');
+  expect(describeTrustBasis(verifiedPack).proved.join(' ')).not.toContain('secure hardware');
 });
 
 test('pairs a photo with the earlier one that it references, with their distance', () => {

@@ -31,7 +31,7 @@ export interface TextOptions {
 
 export function formatPackSections(verifiedPack: VerifiedPack, options: TextOptions): string[] {
   const { report } = verifiedPack;
-  const { proved, serverAsserted, notProved } = describeTrustBasis(report);
+  const { proved, serverAsserted, notProved } = describeTrustBasis(verifiedPack);
   const unsealedNotice = describeUnsealedDetails(report);
   return [
     ...formatSection(

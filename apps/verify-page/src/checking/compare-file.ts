@@ -1,7 +1,8 @@
 import { MAX_FILE_BYTES } from '@photo-proof/api';
 import { getCaptureStatus, type FileDigest } from '@photo-proof/protocol';
+import { getSignedCaptureStatus } from '@photo-proof/protocol/presentation';
 import { hashInWorker } from '../hashing/hash-in-worker';
-import { isRecordSigned, type PackCheck, type PendingStatus } from './pack-check';
+import type { PackCheck, PendingStatus } from './pack-check';
 
 export type CandidateDigest = FileDigest | 'pending' | 'unreadable' | 'too_large';
 
@@ -50,10 +51,9 @@ export function compareDigest(digest: CandidateDigest, packs: PackCheck[]): Comp
   const report = check.signatureReport.value;
   if (!report && check.pendingStatus.value === 'checking') return COMPARISONS.pending;
   const name = packs.length > 1 ? `${capture.label} of “${check.title}”` : capture.label;
+  const status = getCaptureStatus(check.pack, capture.ordinal, digest);
   const isSealed =
-    report &&
-    isRecordSigned(capture.record, report) &&
-    getCaptureStatus(check.pack, capture.ordinal, digest) === 'unchanged';
+    report && getSignedCaptureStatus({ index: capture.record.index, status }, report) === 'unchanged';
   return isSealed
     ? { status: 'pass', answer: 'Yes.', explanation: `This file is ${name}, byte for byte.` }
     : {

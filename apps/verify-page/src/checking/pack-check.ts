@@ -3,13 +3,17 @@ import {
   getCaptureStatus,
   getMediaPath,
   type CaptureRecord,
-  type CaptureStatus,
   type FileDigest,
   type FileDigests,
   type Pack,
   type VerificationReport,
 } from '@photo-proof/protocol';
-import { getCaptureLabel } from '@photo-proof/protocol/presentation';
+import {
+  getCaptureLabel,
+  getPackTitle,
+  getSignedCaptureStatus,
+  type SignedCaptureStatus,
+} from '@photo-proof/protocol/presentation';
 import { computed, signal, type ReadonlySignal, type Signal } from '@preact/signals';
 import type { PackSource } from '../sources/report-source';
 import type { FileCheck } from './file-check';
@@ -18,8 +22,7 @@ import { PageError } from './page-error';
 
 export type PendingStatus = 'checking' | 'not_checked';
 
-/** `unproven`: the file matches its record, but no valid signature covers that record. */
-export type CaptureCheckStatus = CaptureStatus | PendingStatus | 'unproven';
+export type CaptureCheckStatus = SignedCaptureStatus | PendingStatus;
 
 export interface CaptureCheck {
   record: CaptureRecord;
@@ -52,7 +55,7 @@ export function createPackCheck(
   pendingStatus: ReadonlySignal<PendingStatus>,
 ): PackCheck {
   const { pack, link } = source;
-  const title = pack.manifest.title?.trim() || 'Untitled pack';
+  const title = getPackTitle(pack.manifest);
   const signatureReport = signal<VerificationReport | null>(null);
   const files = new Map(
     [...source.files].map(([path, file]) => [
@@ -67,9 +70,7 @@ export function createPackCheck(
       if (!signatureReport.value) return pendingStatus.value;
       if (file && !file.digest.value && !file.hasReadFailed.value) return pendingStatus.value;
       const hashStatus = getCaptureStatus(pack, ordinal, file?.digest.value ?? undefined);
-      return hashStatus === 'unchanged' && !isRecordSigned(record, signatureReport.value)
-        ? 'unproven'
-        : hashStatus;
+      return getSignedCaptureStatus({ index: record.index, status: hashStatus }, signatureReport.value);
     });
     const label = getCaptureLabel(record.kind, ordinal);
     return { record, ordinal, label, packTitle: title, sealedAt: pack.seal.sealed_at, link, file, status };
@@ -79,15 +80,6 @@ export function createPackCheck(
     record ? [createCaptureCheck(record, position + 1)] : [],
   );
   return { pack, title, link, files, captures, signatureReport, report: signal(null), pendingStatus };
-}
-
-/** True if the seal, the manifest signature and this record's own signature verify. */
-export function isRecordSigned({ index }: CaptureRecord, report: VerificationReport): boolean {
-  return report.layers
-    .filter(({ layer }) => layer === 'server' || layer === 'device_sign')
-    .flatMap(({ checks }) => checks)
-    .filter(({ id }) => !id.startsWith('capture.') || id.startsWith(`capture.${index}.`))
-    .every(({ status }) => status !== 'fail');
 }
 
 /** Videos go first, so that the longest downloads do not end last. Never rejects. */

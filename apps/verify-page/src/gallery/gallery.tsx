@@ -1,8 +1,7 @@
-import { captureKindSchema } from '@photo-proof/protocol';
-import { formatCount, formatList } from '@photo-proof/protocol/presentation';
+import { describeCaptureCounts, formatCount } from '@photo-proof/protocol/presentation';
 import { EyeOff } from 'lucide-preact';
 import type { ComponentChildren, JSX } from 'preact';
-import type { CaptureCheck, PackCheck } from '../checking/pack-check';
+import type { PackCheck } from '../checking/pack-check';
 import { Section } from '../ui/section';
 import { CaptureCard } from './capture-card';
 
@@ -14,7 +13,7 @@ export function Gallery({ check, aside }: { check: PackCheck; aside: ComponentCh
   const firstPhoto = captures.find(({ record }) => record.kind === 'photo');
   const redactedCount = pack.captures.length - captures.length;
   return (
-    <Section title={describeCaptureCount(captures)} aside={aside}>
+    <Section title={describeCaptureCounts(pack.captures) || 'No captures'} aside={aside}>
       {pack.manifest.note && (
         <dl class="title-block">
           <div>
@@ -47,12 +46,4 @@ export function Gallery({ check, aside }: { check: PackCheck; aside: ComponentCh
       )}
     </Section>
   );
-}
-
-function describeCaptureCount(captures: CaptureCheck[]): string {
-  const counts = captureKindSchema.options.flatMap((kind) => {
-    const count = captures.filter(({ record }) => record.kind === kind).length;
-    return count > 0 ? [formatCount(count, kind)] : [];
-  });
-  return formatList(counts) || 'No captures';
 }

@@ -1,4 +1,10 @@
-import { describeOutcome, findCapturePairs, formatCount } from '@photo-proof/protocol/presentation';
+import {
+  describeOutcome,
+  describeUnavailablePacks,
+  findCapturePairs,
+  formatCount,
+  UNSEALED_GROUPING_NOTICE,
+} from '@photo-proof/protocol/presentation';
 import { Info } from 'lucide-preact';
 import type { JSX } from 'preact';
 import type { PackCheck } from '../checking/pack-check';
@@ -25,8 +31,7 @@ export function CollectionReport({
         {unavailablePackCount > 0 && (
           <p class="notice with-icon">
             <Info size={20} />
-            {formatCount(unavailablePackCount, 'pack')} of this collection{' '}
-            {unavailablePackCount === 1 ? 'is' : 'are'} no longer available.
+            {describeUnavailablePacks(unavailablePackCount)}
           </p>
         )}
         {packs.length > 0 && <Contents packs={packs} pairCount={pairs.length} />}
@@ -60,9 +65,7 @@ function Contents({ packs, pairCount }: { packs: PackCheck[]; pairCount: number 
           </a>
         ))}
       </nav>
-      <p class="muted">
-        Each pack is sealed and checked by itself. The grouping is the owner’s and is not sealed.
-      </p>
+      <p class="muted">{UNSEALED_GROUPING_NOTICE}</p>
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { describeDevice, formatLocalTime, isLayerPassing } from '@photo-proof/protocol/presentation';
+import { describeDevice, formatLocalTime } from '@photo-proof/protocol/presentation';
 import type { JSX } from 'preact';
 import type { PackCheck } from '../checking/pack-check';
 
@@ -13,8 +13,6 @@ export function PackFacts({ check }: { check: PackCheck }): JSX.Element {
   const { manifest, seal } = check.pack;
   const report = check.signatureReport.value;
   const utcOffsetMinutes = check.captures.at(-1)?.record.utc_offset_minutes;
-  const attestedDevice =
-    report && isLayerPassing(report, 'device_attest') ? describeDevice(report.device) : null;
   const timestamp = report?.timestamps[0];
   return (
     <dl class="title-block">
@@ -32,7 +30,7 @@ export function PackFacts({ check }: { check: PackCheck }): JSX.Element {
       <Fact
         label="Phone"
         value={manifest.device_model ?? 'Model not stated'}
-        remark={attestedDevice}
+        remark={report && describeDevice(report.device)}
         isWide
       />
       <div class="wide">

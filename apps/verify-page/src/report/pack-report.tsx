@@ -1,3 +1,4 @@
+import { describeUnsealedDetails } from '@photo-proof/protocol/presentation';
 import type { JSX } from 'preact';
 import type { PackCheck } from '../checking/pack-check';
 import { Gallery } from '../gallery/gallery';
@@ -11,6 +12,7 @@ import { TrustBasis } from './trust-basis';
 
 export function PackReport({ check }: { check: PackCheck }): JSX.Element {
   const report = check.report.value;
+  const unsealedNotice = report && describeUnsealedDetails(report);
   const layersId = `layers-${check.pack.manifest.pack_id}`;
   return (
     <>
@@ -27,7 +29,7 @@ export function PackReport({ check }: { check: PackCheck }): JSX.Element {
         {report && (
           <div class="rows disclosures">
             <Disclosure title="What this does and does not prove">
-              <TrustBasis report={report} />
+              <TrustBasis pack={check.pack} report={report} />
             </Disclosure>
             <Disclosure title={`Every check (${report.layers.flatMap(({ checks }) => checks).length})`}>
               <CheckList report={report} />
@@ -36,11 +38,16 @@ export function PackReport({ check }: { check: PackCheck }): JSX.Element {
         )}
         {report && (
           <div class="print-only">
-            <TrustBasis report={report} />
+            <TrustBasis pack={check.pack} report={report} />
           </div>
         )}
       </Section>
       <Section title="About this pack">
+        {unsealedNotice && (
+          <p class="notice fail">
+            <strong>Not proven.</strong> {unsealedNotice}
+          </p>
+        )}
         <div class="about">
           <PackMap check={check} />
           <PackFacts check={check} />

@@ -1,9 +1,8 @@
-import type { VerificationReport } from '@photo-proof/protocol';
-import { describeTrustBasis } from '@photo-proof/protocol/presentation';
+import { describeTrustBasis, type VerifiedPack } from '@photo-proof/protocol/presentation';
 import type { JSX } from 'preact';
 
-export function TrustBasis({ report }: { report: VerificationReport }): JSX.Element {
-  const { proved, serverAsserted, notProved } = describeTrustBasis(report);
+export function TrustBasis(verifiedPack: VerifiedPack): JSX.Element {
+  const { proved, serverAsserted, notProved } = describeTrustBasis(verifiedPack);
   return (
     <div class="trust-basis">
       <FactList title="Your browser proved" facts={proved} />

@@ -51,7 +51,6 @@ const STATUS_TITLES: Record<StatusName, string> = {
   ...VERDICT_TITLES,
   ...LAYER_STATUS_TITLES,
   ...CAPTURE_STATUS_TITLES,
-  unproven: 'Not proven',
   not_checked: 'Not checked',
   checking: 'Checking',
 };

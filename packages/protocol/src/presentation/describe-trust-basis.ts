@@ -1,6 +1,6 @@
-import type { CheckResult, VerificationReport } from '../verification/report';
-import { formatLocalTime } from './format-time';
-import { isLayerPassing } from './verified-pack';
+import type { CheckResult } from '../verification/report';
+import { formatDuration, formatLocalTime } from './format-time';
+import { isLayerPassing, type VerifiedPack } from './verified-pack';
 
 export interface TrustBasis {
   /** What the reader's own machine computed. */
@@ -10,6 +10,9 @@ export interface TrustBasis {
   notProved: string[];
 }
 
+/** The server requests a token at the seal. A longer delay leaves room for a backdated `sealed_at`. */
+const MAX_TIMESTAMP_DELAY_MS = 10 * 60_000;
+
 const NOT_PROVED = [
   'That the scene was not staged, or that it is not a photo of a screen or a print.',
   'Who held the phone, or whose fingerprint or face was used.',
@@ -17,7 +20,7 @@ const NOT_PROVED = [
 ];
 
 /** Lists a fact only if its checks passed in `report`. */
-export function describeTrustBasis(report: VerificationReport): TrustBasis {
+export function describeTrustBasis({ pack, report }: VerifiedPack): TrustBasis {
   // Without a valid seal, anyone could have made up the pack together with its hashes and keys.
   if (!isLayerPassing(report, 'server')) return { proved: [], serverAsserted: [], notProved: NOT_PROVED };
 
@@ -45,8 +48,7 @@ export function describeTrustBasis(report: VerificationReport): TrustBasis {
     ({ authority, time }) =>
       `${authority} confirms that the seal existed by ${formatLocalTime(time)}. That time does not rest on Photo Proof’s word.`,
   );
-  const serverAsserted = selectFacts([
-    [report.timestamps.length === 0, 'The time at which the pack was sealed.'],
+  const googleFacts = selectFacts([
     [
       areChecksPassing(attestChecks, 'integrity.'),
       'That Google Play judged the phone and the app to be genuine.',
@@ -56,7 +58,22 @@ export function describeTrustBasis(report: VerificationReport): TrustBasis {
       'That Google had not withdrawn the phone’s certificates.',
     ],
   ]);
-  return { proved: [...proved, ...timestampFacts], serverAsserted, notProved: NOT_PROVED };
+  return {
+    proved: [...proved, ...timestampFacts],
+    serverAsserted: [...describeAssertedSealTime({ pack, report }), ...googleFacts],
+    // The app relays the server's time unsigned, so a modified app can write any.
+    notProved: isLayerPassing(report, 'device_attest')
+      ? NOT_PROVED
+      : [...NOT_PROVED, 'When the captures were taken, except that it was before the seal.'],
+  };
+}
+
+function describeAssertedSealTime({ pack, report }: VerifiedPack): string[] {
+  const [earliestTimestamp] = report.timestamps;
+  if (!earliestTimestamp) return ['The time at which the pack was sealed.'];
+  const delayMs = Date.parse(earliestTimestamp.time) - Date.parse(pack.seal.sealed_at);
+  if (delayMs <= MAX_TIMESTAMP_DELAY_MS) return [];
+  return [`That the pack was sealed about ${formatDuration(delayMs)} before its independent timestamp.`];
 }
 
 function areChecksPassing(checks: CheckResult[], idPrefix: string): boolean {

@@ -61,7 +61,7 @@ export function listStatementGroups(share: CheckedShare, verifierSha256: string)
     {
       heading: 'Limits',
       statements: [
-        'The process does not show that a scene was not staged or photographed from a screen or print, who held the phone, or whose fingerprint or face was used. Positions are those that the phone reported. Titles, names, notes and captions are the owner’s own words. Unless Schedule A lists an independent timestamp, the time of the seal rests on the Photo Proof server’s clock.',
+        'The process does not show that a scene was not staged or photographed from a screen or print, who held the phone, or whose fingerprint or face was used. Capture times and positions are those that the phone reported. Titles, names, notes and captions are the owner’s own words. The time of the seal is from the Photo Proof server’s clock. An independent timestamp, where Schedule A lists one, shows that the seal existed no later than that timestamp.',
       ],
     },
   ];

@@ -72,7 +72,7 @@ export function appendLayers(sheet: Sheet, { report }: CheckedPack): void {
 
 /** One table for each group of packs about which the same can be said. */
 export function appendTrustBases(sheet: Sheet, packs: CheckedPack[]): void {
-  const bases = packs.map(({ report }) => describeTrustBasis(report));
+  const bases = packs.map(describeTrustBasis);
   for (const [index, basis] of bases.entries()) {
     const packNumbers = bases.flatMap((other, otherIndex) =>
       isDeepStrictEqual(other, basis) ? [otherIndex + 1] : [],
