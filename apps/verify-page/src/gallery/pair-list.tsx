@@ -8,8 +8,8 @@ import { CaptureCard } from './capture-card';
 const SIDE_TITLES = ['Before', 'After'];
 
 export function PairList({ pairs, packs }: { pairs: CapturePair[]; packs: PackCheck[] }): JSX.Element {
-  const rows = pairs.map(({ before, after, distanceMeters }) => ({
-    distanceMeters,
+  const rows = pairs.map(({ before, after, distance }) => ({
+    distance,
     captures: [before, after].flatMap(
       ({ packIndex, ordinal }) =>
         packs[packIndex]?.captures.find((capture) => capture.ordinal === ordinal) ?? [],
@@ -22,11 +22,11 @@ export function PairList({ pairs, packs }: { pairs: CapturePair[]; packs: PackCh
         Each later photo names the fingerprint of the one that it repeats. Your browser matched them.
       </p>
       <ol class="pairs" aria-label="Pairs">
-        {rows.map(({ captures, distanceMeters }, index) => (
+        {rows.map(({ captures, distance }, index) => (
           <li key={index}>
             <p class="status-line">
               <span class="label">Pair {formatOrdinal(index + 1)}</span>
-              <span class="muted">{describePairDistance(distanceMeters)}</span>
+              <span class="muted">{describePairDistance(distance)}</span>
             </p>
             {captures.map((capture, side) => (
               <div key={side} role="group" aria-label={SIDE_TITLES[side]}>

@@ -10,11 +10,17 @@ export interface PairedCapture {
   record: CaptureRecord;
 }
 
+interface PairDistance {
+  meters: number;
+  /** The sum of the two positions' accuracy radii. */
+  uncertaintyMeters: number;
+}
+
 export interface CapturePair {
   before: PairedCapture;
   after: PairedCapture;
   /** Null unless both captures have a real position. */
-  distanceMeters: number | null;
+  distance: PairDistance | null;
 }
 
 /** Matches each `reference_sha256` with the shown capture that has that hash. */
@@ -29,25 +35,30 @@ export function findCapturePairs(packs: Pick<Pack, 'captures'>[]): CapturePair[]
     const before =
       reference_sha256 &&
       captures.find((other) => other !== after && other.record.sha256 === reference_sha256);
-    return before ? [{ before, after, distanceMeters: getDistanceMeters(before.record, after.record) }] : [];
+    return before ? [{ before, after, distance: measureDistance(before.record, after.record) }] : [];
   });
 }
 
-export function describePairDistance(distanceMeters: number | null): string {
-  if (distanceMeters === null) return 'Distance unknown';
-  if (distanceMeters < 1) return 'Taken less than 1 m apart';
-  const meters = Math.round(distanceMeters);
-  return meters < 1000 ? `Taken ${meters} m apart` : `Taken ${(meters / 1000).toFixed(1)} km apart`;
+function formatLength(meters: number): string {
+  return Math.round(meters) < 1000 ? `${Math.round(meters)} m` : `${(meters / 1000).toFixed(1)} km`;
+}
+
+export function describePairDistance(distance: PairDistance | null): string {
+  if (distance === null) return 'Distance unknown';
+  return `Taken ${formatLength(distance.meters)} apart, give or take ${formatLength(distance.uncertaintyMeters)}`;
 }
 
 /** The haversine formula. */
-function getDistanceMeters(before: CaptureRecord, after: CaptureRecord): number | null {
+function measureDistance(before: CaptureRecord, after: CaptureRecord): PairDistance | null {
   const [from, to] = [before, after].map(getPositionInRadians);
   if (!from || !to) return null;
   const haversine =
     Math.sin((to.lat - from.lat) / 2) ** 2 +
     Math.cos(from.lat) * Math.cos(to.lat) * Math.sin((to.lon - from.lon) / 2) ** 2;
-  return 2 * EARTH_RADIUS_METERS * Math.asin(Math.sqrt(Math.min(haversine, 1)));
+  return {
+    meters: 2 * EARTH_RADIUS_METERS * Math.asin(Math.sqrt(Math.min(haversine, 1))),
+    uncertaintyMeters: before.accuracy_m + after.accuracy_m,
+  };
 }
 
 function getPositionInRadians({

@@ -38,22 +38,14 @@ function createDetailsCell(report: Report, side: 'Before' | 'After', capture: Pa
 
 async function createPair(
   report: Report,
-  { before, after, distanceMeters }: CapturePair,
+  { before, after, distance }: CapturePair,
   pairNumber: number,
 ): Promise<Block> {
   const { sheet } = report;
   const createHeading = (width: number): Block =>
     placeBlocks(
       [createText(sheet, `Pair ${pairNumber}`, TEXT_STYLES.strong, width), 0],
-      [
-        createText(
-          sheet,
-          describePairDistance(distanceMeters),
-          { ...TEXT_STYLES.body, align: 'right' },
-          width,
-        ),
-        0,
-      ],
+      [createText(sheet, describePairDistance(distance), { ...TEXT_STYLES.body, align: 'right' }, width), 0],
     );
   const headingRow = createRow(sheet, [{ createContent: createHeading }]);
   const detailsRow = createRow(sheet, [
