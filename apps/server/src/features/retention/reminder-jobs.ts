@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
+import type { Dependencies } from '../../dependencies';
 import type { Job } from '../../jobs/job';
 import { composeReminder } from './compose-reminder';
 import { isReminderDue } from './is-reminder-due';
@@ -10,48 +11,43 @@ const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 /** After sign-in codes and previews, which someone is waiting for. */
 const REMINDER_PRIORITY = 10;
 
-/** False if `reminded_at` is not `expected`, because a concurrent job has changed it. */
-async function swapRemindedAt(
-  database: Database,
+/**
+ * Composes the mail when it is sent, so a retry never names a pack that was deleted or extended since. It is
+ * recorded afterwards: a process that dies in between repeats the reminder instead of losing it.
+ */
+async function sendDueReminder(
+  dependencies: Dependencies,
+  transaction: Database,
   userId: string,
-  expected: Date | null,
-  remindedAt: Date | null,
-): Promise<boolean> {
-  const { numUpdatedRows } = await database
-    .updateTable('users')
-    .set({ reminded_at: remindedAt })
+): Promise<void> {
+  const now = dependencies.clock.now();
+  const user = await transaction
+    .selectFrom('users')
+    .select(['email', 'reminded_at'])
     .where('id', '=', userId)
-    .where('reminded_at', 'is not distinct from', expected)
     .executeTakeFirst();
-  return numUpdatedRows > 0;
+  if (!user) return;
+  const packs = await selectLivePacks(transaction, userId, now)
+    .where('available_until', '>', now)
+    .where(isReminderDue(now, sql.val(user.reminded_at)))
+    .orderBy('available_until')
+    .execute();
+  if (packs.length === 0) return;
+
+  await dependencies.mailer.sendMail({ to: user.email, ...composeReminder(dependencies, packs) });
+  await transaction.updateTable('users').set({ reminded_at: now }).where('id', '=', userId).execute();
 }
 
-/** Composes the mail when it is sent, so a retry never names a pack that was deleted or extended since. */
 export const reminderJob: Job<{ user_id: string }> = {
   name: 'send_reminder',
-  async run(dependencies, { user_id }) {
-    const { database, clock, mailer } = dependencies;
-    const now = clock.now();
-    const user = await database
-      .selectFrom('users')
-      .select(['email', 'reminded_at'])
-      .where('id', '=', user_id)
-      .executeTakeFirst();
-    if (!user) return;
-    const packs = await selectLivePacks(database, user_id, now)
-      .where('available_until', '>', now)
-      .where(isReminderDue(now, sql.val(user.reminded_at)))
-      .orderBy('available_until')
-      .execute();
-    if (packs.length === 0 || !(await swapRemindedAt(database, user_id, user.reminded_at, now))) return;
-
-    try {
-      await mailer.sendMail({ to: user.email, ...composeReminder(dependencies, packs) });
-    } catch (error) {
-      await swapRemindedAt(database, user_id, now, user.reminded_at);
-      throw error;
-    }
-  },
+  run: (dependencies, { user_id }) =>
+    dependencies.database.transaction().execute(async (transaction) => {
+      // Serializes one account's reminders. The account lock would make its seals wait for the mail server.
+      await sql`select pg_advisory_xact_lock(hashtext('send_reminder'), hashtext(${user_id}))`.execute(
+        transaction,
+      );
+      await sendDueReminder(dependencies, transaction, user_id);
+    }),
 };
 
 async function listDueUserIds(database: Database, now: Date, afterId = NIL_UUID): Promise<string[]> {
