@@ -4,7 +4,7 @@ import { idSchema } from './ids';
 import { archivalYearsSchema, paidBillingPeriodSchema, paidTierSchema } from './plans';
 
 /** `amount` is a decimal string in major units, such as "9.90"; `currency` is an ISO 4217 code. */
-export const priceSchema = z.object({ amount: z.string(), currency: z.string() });
+const priceSchema = z.object({ amount: z.string(), currency: z.string() });
 
 const planOfferSchema = z.object({
   tier: paidTierSchema,

@@ -10,7 +10,6 @@ export const archivalYearsSchema = z.literal(ARCHIVAL_YEARS);
 
 export type Tier = z.infer<typeof tierSchema>;
 export type PaidTier = z.infer<typeof paidTierSchema>;
-export type BillingPeriod = z.infer<typeof billingPeriodSchema>;
 export type PaidBillingPeriod = z.infer<typeof paidBillingPeriodSchema>;
 export type ArchivalYears = z.infer<typeof archivalYearsSchema>;
 

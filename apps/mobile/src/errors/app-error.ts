@@ -25,7 +25,6 @@ const TRANSIENT_CODES: ReadonlySet<string> = new Set<AppErrorCode>([
   'network_error',
   'pack_changed',
   'rate_limited',
-  'request_timeout',
   'session_expired',
   'too_many_unsealed_packs',
   'unauthorized',
