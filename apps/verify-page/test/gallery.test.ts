@@ -4,7 +4,7 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { changeStoredByte, createPhoto, createSealedPack } from '../../server/test/support/packs';
 import { useTestServer } from '../../server/test/support/use-test-server';
 import { createUser } from '../../server/test/support/users';
-import { shareCollection } from './support/collections';
+import { createSharedCollection } from '../../server/test/support/collections';
 import { getOriginal, hashDisplayedBytes } from './support/read-picture';
 import { getCapture, getVerdictRegion, readLayerStatuses, readVerdict } from './support/read-report';
 import { useBrowser } from './support/use-browser';
@@ -170,7 +170,12 @@ describe('a collection', () => {
     const moveIn = await createSealedPack(user, { title: 'Move-in' });
     const repeatedPhoto = { reference_sha256: moveIn.submission.captures[0].sha256, lat: 39.7393 };
     const moveOut = await createSealedPack(user, { title: 'Move-out', captures: [repeatedPhoto] });
-    return { user, moveIn, moveOut, url: await shareCollection(user, [moveIn, moveOut]) };
+    return {
+      user,
+      moveIn,
+      moveOut,
+      url: (await createSharedCollection(user, [moveIn, moveOut], '12 Elm St')).verifyUrl,
+    };
   }
 
   test('shows the worst verdict of packs that verify separately', async () => {

@@ -7,7 +7,7 @@ import { createZip } from '../../../packages/protocol/test/support/create-zip';
 import { createPhoto, createSealedPack } from '../../server/test/support/packs';
 import { useTestServer } from '../../server/test/support/use-test-server';
 import { createUser } from '../../server/test/support/users';
-import { shareCollection } from './support/collections';
+import { createSharedCollection } from '../../server/test/support/collections';
 import { getVerdictRegion, readCaptureStatuses, readLayerStatuses, readVerdict } from './support/read-report';
 import { useBrowser } from './support/use-browser';
 
@@ -55,7 +55,10 @@ describe('/verify', () => {
 
   test('verifies every pack in the court bundle of a collection', async () => {
     const user = await createUser(server);
-    const url = await shareCollection(user, [await createSealedPack(user), await createSealedPack(user)]);
+    const { verifyUrl: url } = await createSharedCollection(user, [
+      await createSealedPack(user),
+      await createSealedPack(user),
+    ]);
     const page = await openVerifier();
 
     await chooseZip(page, await downloadBytes(`${url}/court-bundle.zip`));

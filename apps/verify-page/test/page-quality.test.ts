@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { changeStoredByte, createSealedPack } from '../../server/test/support/packs';
 import { useTestServer } from '../../server/test/support/use-test-server';
 import { createUser } from '../../server/test/support/users';
-import { shareCollection } from './support/collections';
+import { createSharedCollection } from '../../server/test/support/collections';
 import { findAxeViolations } from './support/find-axe-violations';
 import { getOriginal } from './support/read-picture';
 import { readVerdict } from './support/read-report';
@@ -27,7 +27,7 @@ async function shareMixedCollection(text) {
     captures: [{ reference_sha256 }, { location_status: 'mocked' }, { kind: 'video' }],
   });
   await changeStoredByte(server, after.id, 1);
-  return shareCollection(user, [before, after], text);
+  return (await createSharedCollection(user, [before, after], text)).verifyUrl;
 }
 
 async function unfoldDetails(page) {
