@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 
 // Keeps Node's fetch, so that tests make real HTTP requests. Expo's fetch needs its native module.
@@ -31,6 +32,7 @@ export default {
   globalSetup: '<rootDir>/apps/mobile/test/support/server/global-setup.mjs',
   globalTeardown: '<rootDir>/apps/mobile/test/support/server/global-teardown.mjs',
   testTimeout: 60_000,
+  maxWorkers: Math.min(availableParallelism(), 3),
   // Its package exports only an `import` condition, which Jest's CommonJS resolver does not match.
   moduleNameMapper: { '^canonicalize$': fileURLToPath(import.meta.resolve('canonicalize')) },
   transform: {

@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 // Test files share a module cache (`isolate: false`): no test mocks a module, and each owns its database.
@@ -6,6 +7,8 @@ const sharedOptions = { isolate: false, testTimeout: 60_000, hookTimeout: 60_000
 export default defineConfig({
   oxc: { jsx: { importSource: 'preact' } },
   test: {
+    // The default leaves one core idle, which is half of a small machine.
+    maxWorkers: Math.min(availableParallelism(), 4),
     projects: [
       {
         extends: true,
