@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { pipeline } from 'node:stream/promises';
 import type { Storage } from '../ports/storage';
+import { writeDurably } from './write-durably';
 
-const BUFFER_BYTES = 1024 * 1024;
+const READ_BUFFER_BYTES = 1024 * 1024;
 const PRIVATE_DIRECTORY = { recursive: true, mode: 0o700 };
 
 function ignoreMissingFile(error: NodeJS.ErrnoException): null {
@@ -35,8 +35,7 @@ export function createDiskStorage(rootDirectory: string): Storage {
       // Opened first: a stream that fails while it is still opening would create the file after `discard`.
       const handle = await open(stagingPath, 'wx');
       try {
-        // `flush` calls fsync before the stream closes.
-        await pipeline(body, handle.createWriteStream({ flush: true, highWaterMark: BUFFER_BYTES }));
+        await writeDurably(handle, body);
       } catch (error) {
         await discard();
         throw error;
@@ -63,7 +62,7 @@ export function createDiskStorage(rootDirectory: string): Storage {
 
     async read(key, range) {
       const handle = await open(resolveKey(key), 'r').catch(ignoreMissingFile);
-      return handle?.createReadStream({ ...range, highWaterMark: BUFFER_BYTES }) ?? null;
+      return handle?.createReadStream({ ...range, highWaterMark: READ_BUFFER_BYTES }) ?? null;
     },
 
     async listKeys(directory) {

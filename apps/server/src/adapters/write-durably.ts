@@ -1,0 +1,34 @@
+import type { FileHandle } from 'node:fs/promises';
+import type { Readable } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+
+const BUFFER_BYTES = 1024 * 1024;
+const EARLY_SYNC_INTERVAL_BYTES = 2 * 1024 * 1024;
+
+/**
+ * Writes `body`, calls fsync and closes `handle`. The disk starts on the first bytes while the rest is still
+ * arriving, so the final fsync has little left to do.
+ */
+export async function writeDurably(handle: FileHandle, body: Readable): Promise<void> {
+  // `flush` calls fsync before the stream closes.
+  const file = handle.createWriteStream({ flush: true, highWaterMark: BUFFER_BYTES });
+  let nextSyncOffset = EARLY_SYNC_INTERVAL_BYTES;
+  let earlySync = Promise.resolve();
+
+  async function syncEarly(): Promise<void> {
+    const syncedOffset = file.bytesWritten;
+    nextSyncOffset = Infinity;
+    await handle.datasync();
+    nextSyncOffset = syncedOffset + EARLY_SYNC_INTERVAL_BYTES;
+  }
+
+  const completion = pipeline(body, file);
+  body.on('data', () => {
+    if (file.bytesWritten < nextSyncOffset) return;
+    earlySync = syncEarly();
+    earlySync.catch((error: Error) => file.destroy(error));
+  });
+  await completion;
+  // Linux reports a write error to only one sync call, so the final one does not speak for this one.
+  await earlySync;
+}
