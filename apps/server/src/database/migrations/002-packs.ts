@@ -73,6 +73,8 @@ export const PACKS_MIGRATION = `
   create index on packs (collection_id) where collection_id is not null;
   create index on packs using gin (user_id, (search_text || ' ' || collection_search_text) gin_trgm_ops)
     with (gin_pending_list_limit = 256) where state = 'sealed';
+  -- Without these, the planner takes every word for a rare one, and sorts all the packs that have it.
+  create statistics packs_search_statistics on (search_text || ' ' || collection_search_text) from packs;
 
   create table captures (
     pack_id uuid not null references packs on delete cascade,

@@ -24,9 +24,12 @@ function isAfterCursor(cursor: string): Expression<SqlBool> {
   return sql`(sealed_at, id) < (${new Date(Number(sealedAtMs))}, ${id})`;
 }
 
-/** The left side is the expression of the trigram index on `packs`. */
 function containsWord(word: string): Expression<SqlBool> {
+  // For a word without a trigram, `like` would read the whole trigram index.
+  if (word.length < 3)
+    return sql`(strpos(search_text, ${word}) > 0 or strpos(collection_search_text, ${word}) > 0)`;
   const pattern = `%${word.replace(/[\\%_]/g, '\\$&')}%`;
+  // The left side is the expression of that index.
   return sql`(search_text || ' ' || collection_search_text) like ${pattern}`;
 }
 
