@@ -1,70 +1,18 @@
-import { parseArgs } from 'node:util';
-import { DEVELOPMENT_ROOT_FINGERPRINT } from '@photo-proof/protocol/dev';
-import { ASSETS_DIRECTORY } from '../scripts/output-directories';
-import { createStorage } from '../src/adapters/create-storage';
-import { createHttpTimestampAuthority } from '../src/adapters/http-timestamp-authority';
-import { createSmtpMailer } from '../src/adapters/smtp-mailer';
-import { createSystemClock } from '../src/adapters/system-clock';
-import { closeOnSignal } from '../src/close-on-signal';
-import { createLogger } from '../src/logger';
-import { startServer } from '../src/start-server';
+import { execFile } from 'node:child_process';
+import path from 'node:path';
+import { parseArgs, promisify } from 'node:util';
 import { exitOnStartupError } from '../src/startup-error';
-import { allowBrowserPreview } from './allow-browser-preview';
-import { createFakeAttestor } from './fake-attestor';
-import { createFakeBilling } from './fake-billing';
-import { createFakeGoogleIdentity } from './fake-google-identity';
-import { createFakeRevocationSource } from './fake-revocation-source';
-import { loadDevelopmentSettings } from './load-development-settings';
-import { createDatabaseIfMissing } from './local-database';
 import { startMailCatcher } from './mail-catcher';
-import { DEMO_ACCOUNT, seedDemo } from './seed-demo';
-import { startMetro, type MetroTarget } from './start-metro';
+import type { MetroTarget } from './start-metro';
 
-async function startDevelopment(metroTarget: MetroTarget | undefined): Promise<void> {
-  const settings = await loadDevelopmentSettings(metroTarget === 'phone');
-  await createDatabaseIfMissing(settings.DATABASE_URL);
-  const mailCatcher = await startMailCatcher();
-
-  const server = await startServer(
-    {
-      settings,
-      logger: createLogger(settings.LOG_LEVEL),
-      assetsDirectory: ASSETS_DIRECTORY,
-      developmentRootFingerprints: [DEVELOPMENT_ROOT_FINGERPRINT],
-      attestor: createFakeAttestor(),
-      billing: createFakeBilling(),
-      clock: createSystemClock(),
-      googleIdentity: createFakeGoogleIdentity(),
-      mailer: createSmtpMailer(mailCatcher.smtpUrl, 'Photo Proof <no-reply@example.com>'),
-      revocationSource: createFakeRevocationSource(),
-      storage: await createStorage(settings),
-      timestampAuthorities: settings.TIMESTAMP_AUTHORITY_URLS.map((url) => createHttpTimestampAuthority(url)),
-    },
-    allowBrowserPreview,
-  );
-  const metro = metroTarget && (await startMetro(metroTarget, settings.PUBLIC_URL));
-  closeOnSignal(async () => {
-    await Promise.all([metro?.close(), server.close()]);
-    await mailCatcher.close();
-  });
-
-  const [verifyUrl] = await Promise.all([
-    seedDemo(server.dependencies),
-    metro?.waitUntilListening(),
-    mailCatcher.waitUntilListening(),
-  ]);
-  const appHost = metroTarget === 'phone' ? new URL(settings.PUBLIC_URL).hostname : 'localhost';
-  const lines = [
-    metro && `App           http://${appHost}:${metro.port}`,
-    `Demo account  ${DEMO_ACCOUNT.email} / ${DEMO_ACCOUNT.password}`,
-    `Server        ${settings.PUBLIC_URL}`,
-    `Mail inbox    ${mailCatcher.webUrl}`,
-    `Verify link   ${verifyUrl}`,
-  ];
-  console.log(
-    `\nPhoto Proof Capture is running. Ctrl-C stops it.\n\n  ${lines.filter(Boolean).join('\n  ')}\n`,
-  );
-}
+const BUILD_SCRIPT_PATH = path.resolve(import.meta.dirname, '../scripts/build-assets.ts');
 
 const { values } = parseArgs({ options: { metro: { type: 'string' } } });
-await startDevelopment(values.metro as MetroTarget | undefined).catch(exitOnStartupError);
+
+// Each of these takes seconds on a fresh clone, and each runs in its own thread or process.
+const [{ startDevelopment }, mailCatcher] = await Promise.all([
+  import('./start-development'),
+  startMailCatcher(),
+  promisify(execFile)(process.execPath, ['--import', 'tsx', BUILD_SCRIPT_PATH]),
+]);
+await startDevelopment(mailCatcher, values.metro as MetroTarget | undefined).catch(exitOnStartupError);

@@ -1,10 +1,10 @@
-import { createHash, randomUUID } from 'node:crypto';
-import { existsSync } from 'node:fs';
-import { mkdir, readFile, rename, writeFile } from 'node:fs/promises';
+import { randomUUID } from 'node:crypto';
+import { readFile, rename, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { getMapDataPath, type MapData } from '../src/features/maps/map-data';
 import { getFontPath, type FontName } from '../src/features/typesetting/font-files';
+import { buildUnlessCurrent } from './build-unless-current';
 
 const require = createRequire(import.meta.url);
 
@@ -32,11 +32,6 @@ const INPUT_SPECIFIERS = [
   ...Object.values(FONT_SOURCES).map((source) => `@expo-google-fonts/${source.split('/')[0]}/package.json`),
 ];
 
-async function hashInputs(): Promise<string> {
-  const inputs = await Promise.all(INPUT_SPECIFIERS.map((specifier) => readFile(require.resolve(specifier))));
-  return createHash('sha256').update(Buffer.concat(inputs)).digest('hex');
-}
-
 /** A running server reads these files on demand, and must never see half of one. */
 async function writeAtomically(filePath: string, content: string | Buffer): Promise<void> {
   const temporaryPath = `${filePath}.${randomUUID()}`;
@@ -44,13 +39,7 @@ async function writeAtomically(filePath: string, content: string | Buffer): Prom
   await rename(temporaryPath, filePath);
 }
 
-/** Writes the fonts and the reduced map data to `<assetsDirectory>/documents`, unless they are current. */
-export async function buildDocumentAssets(assetsDirectory: string): Promise<void> {
-  const stampPath = path.join(assetsDirectory, 'documents', 'inputs.sha256');
-  const inputHash = await hashInputs();
-  if (existsSync(stampPath) && (await readFile(stampPath, 'utf8')) === inputHash) return;
-
-  await mkdir(path.dirname(stampPath), { recursive: true });
+async function writeDocumentAssets(assetsDirectory: string): Promise<void> {
   for (const [fontName, source] of Object.entries(FONT_SOURCES)) {
     const font = await readFile(require.resolve(`@expo-google-fonts/${source}`));
     await writeAtomically(getFontPath(assetsDirectory, fontName as FontName), font);
@@ -66,5 +55,13 @@ export async function buildDocumentAssets(assetsDirectory: string): Promise<void
   for (const [name, data] of Object.entries(mapData)) {
     await writeAtomically(getMapDataPath(assetsDirectory, name as keyof MapData), JSON.stringify(data));
   }
-  await writeAtomically(stampPath, inputHash);
+}
+
+/** Writes the fonts and the reduced map data to `<assetsDirectory>/documents`, unless they are current. */
+export function buildDocumentAssets(assetsDirectory: string): Promise<void> {
+  return buildUnlessCurrent(
+    path.join(assetsDirectory, 'documents', 'inputs.sha256'),
+    INPUT_SPECIFIERS.map((specifier) => require.resolve(specifier)),
+    () => writeDocumentAssets(assetsDirectory),
+  );
 }
