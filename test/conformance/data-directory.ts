@@ -6,5 +6,7 @@ export const DATA_DIRECTORY = path.resolve(
 );
 
 if (!existsSync(DATA_DIRECTORY)) {
-  throw new Error(`${DATA_DIRECTORY} does not exist. Set CONFORMANCE_DATA_DIRECTORY to the outside test data.`);
+  throw new Error(
+    `${DATA_DIRECTORY} does not exist. Set CONFORMANCE_DATA_DIRECTORY to the outside test data.`,
+  );
 }
