@@ -1,10 +1,11 @@
 import type { Account, Link, PackDetail, PackList, TokensResponse } from '@photo-proof/api';
+import type { SimulatedCapture } from '@photo-proof/protocol/dev';
 import type { Dependencies } from '../src/dependencies';
 import { hashPassword } from '../src/features/auth/passwords';
 import { insertUser } from '../src/features/auth/users';
 import { getOriginalKey } from '../src/features/files/storage-keys';
 import { createApiClient, type ApiClient } from './api-client';
-import { createDemoCaptures, DEMO_MANIFEST } from './demo-pack';
+import { DEMO_MANIFEST } from './demo-pack';
 import { registerSimulatedPhone, sealSimulatedPack } from './simulated-phone';
 
 export const DEMO_ACCOUNT = { email: 'demo@example.com', password: 'demo-password' };
@@ -46,7 +47,7 @@ async function findDemoLink({ storage }: Dependencies, callApi: ApiClient): Prom
 }
 
 /** Creates what is missing of the demo account, its Pro plan and its pack. Returns the pack's verify link. */
-export async function seedDemo(dependencies: Dependencies): Promise<string> {
+export async function seedDemo(dependencies: Dependencies, demoCaptures: Promise<SimulatedCapture[]>): Promise<string> {
   const callApi = await signInToDemoAccount(dependencies);
   const { tier } = await callApi<Account>('GET', '/me');
   if (tier !== 'pro')
@@ -55,7 +56,7 @@ export async function seedDemo(dependencies: Dependencies): Promise<string> {
   const existingLink = await findDemoLink(dependencies, callApi);
   if (existingLink) return existingLink;
 
-  const [phone, captures] = await Promise.all([registerSimulatedPhone(callApi), createDemoCaptures()]);
+  const [phone, captures] = await Promise.all([registerSimulatedPhone(callApi), demoCaptures]);
   const seal = await sealSimulatedPack(callApi, { ...phone, captures, manifest: DEMO_MANIFEST });
   return seal.verify_url;
 }

@@ -8,6 +8,7 @@ import { closeOnSignal } from '../src/close-on-signal';
 import { createLogger } from '../src/logger';
 import { startServer } from '../src/start-server';
 import { allowBrowserPreview } from './allow-browser-preview';
+import { createDemoCaptures } from './demo-pack';
 import { createFakeAttestor } from './fake-attestor';
 import { createFakeBilling } from './fake-billing';
 import { createFakeGoogleIdentity } from './fake-google-identity';
@@ -23,6 +24,8 @@ export async function startDevelopment(
   metroTarget: MetroTarget | undefined,
 ): Promise<void> {
   const settings = await loadDevelopmentSettings(metroTarget === 'phone');
+  // Drawn on other threads while this one waits for PostgreSQL.
+  const demoCaptures = createDemoCaptures();
   await createDatabaseIfMissing(settings.DATABASE_URL);
   const smtpMailer = createSmtpMailer(mailCatcher.smtpUrl, 'Photo Proof <no-reply@example.com>');
 
@@ -50,7 +53,7 @@ export async function startDevelopment(
   });
 
   const [verifyUrl] = await Promise.all([
-    seedDemo(server.dependencies),
+    seedDemo(server.dependencies, demoCaptures),
     metro?.waitUntilListening(),
     mailCatcher.waitUntilListening(),
   ]);
