@@ -1,13 +1,10 @@
+import { formatCount } from '@photo-proof/protocol/presentation';
+
 const MEGABYTE = 1024 * 1024;
 const megabyteFormat = new Intl.NumberFormat(undefined, {
   minimumFractionDigits: 1,
   maximumFractionDigits: 1,
 });
-
-/** `noun` must form its plural with "s". */
-export function formatCount(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
-}
 
 export function formatCaptureCounts(photoCount: number, videoCount: number): string {
   const photos = formatCount(photoCount, 'photo');

@@ -28,12 +28,9 @@ export function createSealedPack(user, options = {}) {
   return callControl('createSealedPack', user.id, options);
 }
 
-/** Waits for a mail to `email` whose code is not `previousCode`. */
-export function readMailedCode(email, previousCode?) {
-  return waitUntil(async () => {
-    const code = await callControl('findLastCode', email);
-    return code !== previousCode && code;
-  });
+/** Waits for a mail to `email` that holds a code. */
+export function readMailedCode(email) {
+  return waitUntil(() => callControl('findLastCode', email));
 }
 
 export function changeStoredByte(packId, index) {

@@ -67,7 +67,7 @@ export function submitPack(user, pack) {
   return user.request('PUT', `/packs/${pack.id}`, pack.submission);
 }
 
-/** Sends the file of `upload`, one entry of the answer to `submitPack`. */
+/** Sends the file of `upload`, one entry of the response to `submitPack`. */
 export function uploadFile(user, pack, upload) {
   const position = pack.submission.captures.findIndex((record) => record.index === upload.index);
   const headers = { 'content-type': pack.submission.captures[position].mime };
@@ -81,9 +81,9 @@ export async function uploadPack(user, options) {
   return pack;
 }
 
-export function createIntegrityToken(user, pack, options) {
+export function createIntegrityToken(user, pack) {
   const requestHash = hashCanonicalJson(pack.submission.manifest);
-  return createSimulatedIntegrityToken({ requestHash, issuedAt: user.server.clock.now(), ...options });
+  return createSimulatedIntegrityToken({ requestHash, issuedAt: user.server.clock.now() });
 }
 
 export function sealPack(user, pack, integrityToken = createIntegrityToken(user, pack)) {

@@ -1,4 +1,5 @@
 import { formatPrice, type ArchivalYears } from '@photo-proof/api';
+import { formatCount } from '@photo-proof/protocol/presentation';
 import { observer } from 'mobx-react-lite';
 import { useCallback, useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -7,7 +8,6 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useUserServices } from '../../services-context';
 import { Button } from '../../ui/button';
 import { formatDate } from '../../ui/format-dates';
-import { formatCount } from '../../ui/format-quantities';
 import { Header } from '../../ui/header';
 import { UNTITLED_PACK } from '../../ui/pack-text';
 import { RadioRow } from '../../ui/radio-row';

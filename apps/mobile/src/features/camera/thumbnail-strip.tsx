@@ -1,9 +1,8 @@
-import { getCaptureLabel } from '@photo-proof/protocol/presentation';
+import { formatCount, getCaptureLabel } from '@photo-proof/protocol/presentation';
 import { observer } from 'mobx-react-lite';
 import { memo, useRef, type ReactNode } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 import { useAppNavigation } from '../../navigation/routes';
-import { formatCount } from '../../ui/format-quantities';
 import { Icon } from '../../ui/icon';
 import { Spinner } from '../../ui/spinner';
 import { Text } from '../../ui/text';

@@ -1,3 +1,4 @@
+import { formatCount } from '@photo-proof/protocol/presentation';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
@@ -8,7 +9,6 @@ import { Banner } from '../../ui/banner';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Footer } from '../../ui/footer';
-import { formatCount } from '../../ui/format-quantities';
 import { Header } from '../../ui/header';
 import { IconButton } from '../../ui/icon-button';
 import { RequestState } from '../../ui/request-state';

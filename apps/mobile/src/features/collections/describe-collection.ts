@@ -1,4 +1,4 @@
-import { formatCount } from '../../ui/format-quantities';
+import { formatCount } from '@photo-proof/protocol/presentation';
 import type { CollectionOption } from './collection-store';
 
 export function describeCollection({ packCount, hasLiveLink }: CollectionOption): string {

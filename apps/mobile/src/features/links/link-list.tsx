@@ -1,10 +1,10 @@
 import type { Link } from '@photo-proof/api';
+import { formatCount } from '@photo-proof/protocol/presentation';
 import type { ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { Button } from '../../ui/button';
 import { EmptyState } from '../../ui/empty-state';
 import { Footer } from '../../ui/footer';
-import { formatCount } from '../../ui/format-quantities';
 import { Header } from '../../ui/header';
 import { UNTITLED_PACK } from '../../ui/pack-text';
 import { Screen } from '../../ui/screen';

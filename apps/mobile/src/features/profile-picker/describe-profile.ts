@@ -1,6 +1,6 @@
 import { PROFILE_LIMITS } from '@photo-proof/api';
+import { formatCount } from '@photo-proof/protocol/presentation';
 import type { Profile } from '@photo-proof/protocol/signing';
-import { formatCount } from '../../ui/format-quantities';
 
 export function describeProfile(profile: Profile): string {
   const { maxPhotoCount, maxVideoCount, maxVideoDurationMs } = PROFILE_LIMITS[profile];

@@ -1,9 +1,9 @@
+import { formatCount } from '@photo-proof/protocol/presentation';
 import { useCallback, type ReactNode } from 'react';
 import { useRemoteValue } from '../../hooks/use-remote-value';
 import type { ScreenProps } from '../../navigation/routes';
 import { useServices, useUserServices } from '../../services-context';
 import { Banner } from '../../ui/banner';
-import { formatCount } from '../../ui/format-quantities';
 import { Header } from '../../ui/header';
 import { RequestState } from '../../ui/request-state';
 import { ScrollScreen } from '../../ui/scroll-screen';

@@ -1,3 +1,4 @@
+import { formatCount } from '@photo-proof/protocol/presentation';
 import { TEXT_LIMITS } from '@photo-proof/protocol/signing';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
@@ -8,7 +9,6 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useServices, useUserServices } from '../../services-context';
 import { ActionRow } from '../../ui/action-row';
 import { useConfirmation } from '../../ui/confirmation';
-import { formatCount } from '../../ui/format-quantities';
 import { Header } from '../../ui/header';
 import { ScrollScreen } from '../../ui/scroll-screen';
 import { Section } from '../../ui/section';

@@ -6,9 +6,8 @@ import { formatDate } from '../../ui/format-dates';
 import { formatCaptureCounts } from '../../ui/format-quantities';
 import { UNTITLED_PACK } from '../../ui/pack-text';
 import { PackRow } from './pack-row';
+import { DAY_MS } from './vault-filter';
 import type { VaultRow } from './vault-store';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 interface SealedPackRowProps extends VaultRow {
   isCollectionHidden?: boolean;
