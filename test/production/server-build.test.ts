@@ -124,7 +124,7 @@ test('the fake Google token signs nobody in', async () => {
   const { url } = await startDeployment();
 
   const response = await sendRequest('POST', `${url}/auth/google`, {
-    body: { id_token: 'fake-google:ann@gmail.com' },
+    body: { id_token: 'fake-google:user@gmail.com' },
   });
 
   expect(response.body.error.code).toBe('invalid_google_token');
@@ -135,7 +135,10 @@ test('an order is not paid by itself', async () => {
 
   await user.request('POST', '/checkouts', { kind: 'plan', tier: 'pro', billing_period: 'month' });
 
-  expect((await user.request('GET', '/me')).body).toMatchObject({ tier: 'free', pending_payment: {} });
+  expect((await user.request('GET', '/me')).body).toMatchObject({
+    tier: 'free',
+    pending_payment: { kind: 'plan' },
+  });
 });
 
 test('it prints only JSON until SIGTERM ends it with 0', async () => {

@@ -38,16 +38,24 @@ async function createFailedPack(app, phone) {
 }
 
 describe('a seal', () => {
-  test('passes all five layers and reports no error', async () => {
-    const { app, phone } = await createSignedInPhone();
+  test('passes all five layers', async () => {
+    const { app } = await createSignedInPhone();
 
     const { layer_results, verdict } = await sealNewPack(app, { photoCount: 2 });
 
     expect(layer_results.map(({ status }) => status)).toEqual(['pass', 'pass', 'pass', 'pass', 'pass']);
-    expect([verdict, phone.outputs.errorCodes]).toEqual(['verified', []]);
+    expect(verdict).toBe('verified');
   });
 
-  test('reports its four steps and every byte', async () => {
+  test('reports no error', async () => {
+    const { app, phone } = await createSignedInPhone();
+
+    await sealNewPack(app, { photoCount: 2 });
+
+    expect(phone.outputs.errorCodes).toEqual([]);
+  });
+
+  test('reports its progress in steps and bytes', async () => {
     const { app, phone } = await createSignedInPhone();
     const { packId } = await openCamera(app, { photoCount: 2 });
     const totalBytes = listOriginalPaths(phone).reduce((sum, path) => sum + phone.files.get(path).length, 0);
@@ -249,7 +257,7 @@ describe('Play Integrity', () => {
   test.each([
     ['transient_error', 6],
     ['unavailable', 1],
-  ])('that stays %s is given up after %i requests', async (integrity, expectedRequestCount) => {
+  ])('that stays %s is not retried after %i requests', async (integrity, expectedRequestCount) => {
     const { app, phone } = await createSignedInPhone();
     accelerateTimers(phone);
     phone.set({ integrity });
@@ -332,7 +340,7 @@ describe('a refused pack', () => {
   });
 });
 
-test('a pack whose file is missing fails instead of retrying for ever', async () => {
+test('a pack whose file is missing fails instead of retrying indefinitely', async () => {
   const { app, phone } = await createSignedInPhone();
   const { packId, camera } = await openCamera(app, { photoCount: 1 });
   phone.files.delete(listOriginalPaths(phone)[0]);
@@ -343,7 +351,7 @@ test('a pack whose file is missing fails instead of retrying for ever', async ()
   expect([pack.state, pack.errorCode]).toEqual(['failed', 'file_missing']);
 });
 
-test('a pack that keeps failing does not hold up the next', async () => {
+test('a pack that keeps failing does not block the next', async () => {
   const { app, phone } = await createSignedInPhone();
   const { packId, camera } = await openCamera(app, { photoCount: 1 });
   interceptCalls(phone, `POST /packs/${packId}/seal`, failCall);

@@ -23,10 +23,10 @@ async function searchTables(values) {
   const matches = [];
   for (const { name } of tables) {
     const { rows } = await sql`
-      select distinct needle from ${sql.table(name)} as table_row, unnest(${values}::text[]) as needle
-      where strpos(table_row::text, needle) > 0
+      select distinct value from ${sql.table(name)} as table_row, unnest(${values}::text[]) as value
+      where strpos(table_row::text, value) > 0
     `.execute(server.database);
-    matches.push(...rows.map(({ needle }) => `${name}: ${needle}`));
+    matches.push(...rows.map(({ value }) => `${name}: ${value}`));
   }
   return matches;
 }
@@ -192,9 +192,8 @@ describe('an account', () => {
     };
   }
 
-  test('after the deletion, sign-in fails and its links are unavailable', async () => {
+  test('after the deletion, sign-in fails', async () => {
     const user = await createUser(server);
-    const pack = await createSealedPack(user);
 
     await user.request('DELETE', '/me');
 
@@ -202,6 +201,14 @@ describe('an account', () => {
       body: { email: user.email, password: user.password },
     });
     expect(signIn.body.error.code).toBe('invalid_credentials');
+  });
+
+  test('after the deletion, its links are unavailable', async () => {
+    const user = await createUser(server);
+    const pack = await createSealedPack(user);
+
+    await user.request('DELETE', '/me');
+
     expect(await getLinkStatus(server, pack)).toBe(404);
   });
 

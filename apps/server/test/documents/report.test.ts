@@ -102,7 +102,7 @@ describe('the report of a pack', () => {
     ]);
   });
 
-  test('gives a photo’s local time, position and hash, and says that its picture is reduced', async () => {
+  test('gives a photo’s local time, position and hash', async () => {
     server.clock.set(new Date('2031-03-05T18:00:00Z'));
     const capture = {
       captured_at: '2031-03-05T18:00:00.000Z',
@@ -117,8 +117,13 @@ describe('the report of a pack', () => {
 
     expect(pages[1].text).toContain('5 March 2031, 19:00:00 (UTC+01:00)');
     expect(pages[1].text).toContain('48.86000, 2.33000 (within 12 m)');
-    expect(pages[1].text).toContain('Pictures are reduced copies');
     expect(textWithoutSpaces).toContain(pack.submission.captures[0].sha256);
+  });
+
+  test('says that its pictures are reduced', async () => {
+    const { pages } = await downloadReport(server, await sealNewPack());
+
+    expect(pages[1].text).toContain('Pictures are reduced copies');
   });
 
   test('gives the result of each of the five layers', async () => {

@@ -26,13 +26,21 @@ function startMailOutage() {
   return { end: () => sendMail.mockRestore() };
 }
 
-test('sends a queued mail and keeps no copy', async () => {
+test('sends a queued mail', async () => {
   const user = await createUser(server);
   await queueReceipt(server.database, user);
 
   await server.runQueuedJobs();
 
   expect(findSentMails(user)).toEqual([{ to: user.email, subject: 'Receipt', text: 'Thank you.' }]);
+});
+
+test('keeps no copy of a sent mail', async () => {
+  const user = await createUser(server);
+  await queueReceipt(server.database, user);
+
+  await server.runQueuedJobs();
+
   expect(await findQueuedMails(user)).toEqual([]);
 });
 
