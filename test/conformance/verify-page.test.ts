@@ -55,11 +55,11 @@ test.each(PACK_NAMES)('the pack %s gives its expected result', async (name) => {
 test.each(MEDIA.filter(({ file }) => file.endsWith('.jpg')))('$file is painted upright', async (photo) => {
   const page = await openSealedFile(photo.file, 'photo');
 
-  const painted = await sampleGreyLevels(await getOriginal(page, 'Photo 1').screenshot(), photo);
+  const actual = await sampleGreyLevels(await getOriginal(page, 'Photo 1').screenshot(), photo);
 
   const expected = await sampleGreyLevels(path.join(MEDIA_DIRECTORY, photo.file), photo);
   const meanError =
-    expected.reduce((sum, level, index) => sum + Math.abs(level - painted[index]), 0) / expected.length;
+    expected.reduce((sum, level, index) => sum + Math.abs(level - actual[index]), 0) / expected.length;
   expect(meanError).toBeLessThan(5);
 });
 

@@ -29,7 +29,7 @@ async function killProcess(cluster, random, restarts) {
   return true;
 }
 
-async function cutDatabaseConnections(cluster, random) {
+async function terminateDatabaseConnections(cluster, random) {
   return (await cluster.terminateConnections(await drawBusyProcess(cluster, random))) > 0;
 }
 
@@ -78,7 +78,7 @@ function loseResponse(cluster, random) {
 /** Each resolves with whether the fault took effect. */
 export const FAULTS = {
   'killed processes': killProcess,
-  'cut database connections': cutDatabaseConnections,
+  'cut database connections': terminateDatabaseConnections,
   'failed storage writes': failStorageWrite,
   'dropped uploads': dropUpload,
   'lost responses': loseResponse,

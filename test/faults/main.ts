@@ -44,18 +44,18 @@ async function finishJobs(cluster) {
 async function runFaultTest(cluster, options) {
   console.log(`Seed ${options.seed}, ${options.phoneCount} phones, ${PROCESS_COUNT} server processes`);
   await Promise.all(Array.from({ length: PROCESS_COUNT }, () => cluster.addProcess()));
-  const ledger = await runWorkload(cluster, options);
+  const history = await runWorkload(cluster, options);
   const exitViolations = await stopProcesses(cluster);
   await finishJobs(cluster);
-  const { violations, keptPackCount, deletedPackCount } = await findViolations(cluster, ledger);
+  const { violations, keptPackCount, deletedPackCount } = await findViolations(cluster, history);
 
-  const countFaults = (name) => ledger.faultNames.filter((faultName) => faultName === name).length;
+  const countFaults = (name) => history.faultNames.filter((faultName) => faultName === name).length;
   console.table({
     ...Object.fromEntries(Object.keys(FAULTS).map((name) => [name, countFaults(name)])),
-    retries: ledger.retryCount,
+    retries: history.retryCount,
     'kept packs': keptPackCount,
     'deleted packs': deletedPackCount,
-    'deleted accounts': ledger.accounts.filter((account) => account.isDeleted).length,
+    'deleted accounts': history.accounts.filter((account) => account.isDeleted).length,
   });
   return [...exitViolations, ...violations];
 }

@@ -27,7 +27,7 @@ async function rejectAfterTimeout() {
 }
 
 /** Repeats `operation` after a network error or a retryable refusal, as the app does. */
-async function retry(ledger, operation) {
+async function retryOperation(history, operation) {
   for (let attemptCount = 1; ; attemptCount++) {
     try {
       return await Promise.race([operation(), rejectAfterTimeout()]);
@@ -35,7 +35,7 @@ async function retry(ledger, operation) {
       const isNetworkError = error instanceof TypeError && error.cause !== undefined;
       const isRetryable = isNetworkError || RETRYABLE_CODES.some((code) => error.message.includes(code));
       if (!isRetryable || attemptCount === MAX_ATTEMPT_COUNT) throw error;
-      ledger.retryCount += 1;
+      history.retryCount += 1;
       await setTimeout(RETRY_DELAY_MS);
     }
   }
@@ -47,12 +47,12 @@ function drawCaptures(random) {
   }));
 }
 
-/** A phone on a new Pro account. It records in `ledger` what the server has acknowledged. */
-export async function createPhone(cluster, ledger) {
-  const user = await retry(ledger, () => createUser(cluster, { tier: 'pro' }));
-  user.device = await retry(ledger, () => registerDevice(user));
+/** A phone on a new Pro account. It records in `history` what the server has acknowledged. */
+export async function createPhone(cluster, history) {
+  const user = await retryOperation(history, () => createUser(cluster, { tier: 'pro' }));
+  user.device = await retryOperation(history, () => registerDevice(user));
   const account = { user, packs: [], isDeleted: false };
-  ledger.accounts.push(account);
+  history.accounts.push(account);
 
   async function createPack(options) {
     const pack = await buildPack(user, options);
@@ -68,7 +68,7 @@ export async function createPhone(cluster, ledger) {
 
   async function sealNewPack(options) {
     const pack = await createPack(options);
-    pack.seal = await retry(ledger, async () => {
+    pack.seal = await retryOperation(history, async () => {
       await uploadMissingFiles(pack);
       return acceptResponse(await sealPack(user, pack));
     });
@@ -77,7 +77,7 @@ export async function createPhone(cluster, ledger) {
   }
 
   async function deletePack(pack) {
-    await retry(ledger, async () =>
+    await retryOperation(history, async () =>
       acceptResponse(await user.request('DELETE', `/packs/${pack.id}`), 'pack_not_found'),
     );
     pack.isDeleted = true;
@@ -85,21 +85,27 @@ export async function createPhone(cluster, ledger) {
 
   async function replaceAndSealPack(captures, random) {
     const draft = await buildPack(user, { captures: [captures[0], ...drawCaptures(random)] });
-    await retry(ledger, () => uploadMissingFiles(draft));
+    await retryOperation(history, () => uploadMissingFiles(draft));
     await sealNewPack({ captures, manifest: { pack_id: draft.id } });
   }
 
   async function deletePackDuringUpload(captures) {
     const pack = await createPack({ captures });
-    const { uploads } = await retry(ledger, async () => acceptResponse(await submitPack(user, pack)));
+    const { uploads } = await retryOperation(history, async () =>
+      acceptResponse(await submitPack(user, pack)),
+    );
     const sendFile = (upload) =>
-      retry(ledger, async () => acceptResponse(await uploadFile(user, pack, upload), 'capture_not_found'));
+      retryOperation(history, async () =>
+        acceptResponse(await uploadFile(user, pack, upload), 'capture_not_found'),
+      );
     await Promise.all([...uploads.map(sendFile), deletePack(pack)]);
     await sendFile(uploads[0]);
   }
 
   async function deleteAccount() {
-    await retry(ledger, async () => acceptResponse(await user.request('DELETE', '/me'), 'unauthorized'));
+    await retryOperation(history, async () =>
+      acceptResponse(await user.request('DELETE', '/me'), 'unauthorized'),
+    );
     account.isDeleted = true;
   }
 

@@ -3,23 +3,23 @@ import { FAULTS } from './faults';
 import { createPhone } from './phone';
 import { waitUntil } from './wait-until';
 
-/** Faults need traffic, so the phones go on past `packCount` until the last fault, up to this multiple. */
+/** Faults need traffic, so the phones continue past `packCount` until the last fault, up to this multiple. */
 const MAX_PACK_COUNT_FACTOR = 20;
 
 /** Runs the phones while it injects the faults, and returns what the server has acknowledged. */
 export async function runWorkload(cluster, { seed, packCount, faultCount, phoneCount }) {
-  const ledger = { accounts: [], packCount: 0, retryCount: 0, faultNames: [] };
+  const history = { accounts: [], packCount: 0, retryCount: 0, faultNames: [] };
 
   async function runPhone() {
     let phone;
-    while (ledger.packCount < packCount || ledger.faultNames.length < faultCount) {
-      if (ledger.packCount >= MAX_PACK_COUNT_FACTOR * packCount) {
+    while (history.packCount < packCount || history.faultNames.length < faultCount) {
+      if (history.packCount >= MAX_PACK_COUNT_FACTOR * packCount) {
         throw new Error(
-          `only ${ledger.faultNames.length} faults fit in ${ledger.packCount} packs; raise --packs`,
+          `only ${history.faultNames.length} faults fit in ${history.packCount} packs; raise --packs`,
         );
       }
-      if (!phone || phone.account.isDeleted) phone = await createPhone(cluster, ledger);
-      await phone.runPackScenario(createRandom(seed, `pack ${ledger.packCount++}`));
+      if (!phone || phone.account.isDeleted) phone = await createPhone(cluster, history);
+      await phone.runPackScenario(createRandom(seed, `pack ${history.packCount++}`));
     }
   }
 
@@ -27,16 +27,16 @@ export async function runWorkload(cluster, { seed, packCount, faultCount, phoneC
     const faults = Object.entries(FAULTS);
     const restarts = [];
     for (let index = 0; index < faultCount; index++) {
-      await waitUntil(() => ledger.packCount > (index * packCount) / faultCount, 'the next pack');
+      await waitUntil(() => history.packCount > (index * packCount) / faultCount, 'the next pack');
       const [name, injectFault] = faults[index % faults.length];
       const random = createRandom(seed, `fault ${index}`);
       await waitUntil(() => injectFault(cluster, random, restarts), name);
-      ledger.faultNames.push(name);
-      if (index % 25 === 24) console.log(`${ledger.packCount} packs, ${index + 1} faults`);
+      history.faultNames.push(name);
+      if (index % 25 === 24) console.log(`${history.packCount} packs, ${index + 1} faults`);
     }
     await Promise.all(restarts);
   }
 
   await Promise.all([injectFaults(), ...Array.from({ length: phoneCount }, runPhone)]);
-  return ledger;
+  return history;
 }

@@ -11,14 +11,14 @@ import { createDeployment } from './deployment';
 
 const runCommand = promisify(execFile);
 
-async function startOriginal() {
+async function startOriginalDeployment() {
   const settings = { EXTRA_ATTESTATION_ROOT_FINGERPRINTS: DEVELOPMENT_ROOT_FINGERPRINT };
   const deployment = await createDeployment({ settings });
   return { ...deployment, serverProcess: await deployment.start(), user: await deployment.signUp() };
 }
 
 /** Backs up the running deployment as docs/operations.md says, destroys it, and starts a restored one. */
-async function restoreElsewhere({ environment, database, serverProcess }) {
+async function restoreToNewDeployment({ environment, database, serverProcess }) {
   const restored = await createDeployment({ settings: environment });
   const { DATABASE_URL, STORAGE_DIRECTORY } = restored.environment;
   const dumpPath = `${STORAGE_DIRECTORY}.dump`;
@@ -45,14 +45,14 @@ async function openLink(verifyUrl) {
 }
 
 test('every link opens and verifies after a restore', async () => {
-  const original = await startOriginal();
+  const original = await startOriginalDeployment();
   const { user } = original;
   const packs = [await createSealedPack(user, { captures: [{}, {}] }), await createSealedPack(user)];
   const selectiveLink = (await user.request('POST', `/packs/${packs[0].id}/links`, { capture_indexes: [1] }))
     .body;
   const collection = await createSharedCollection(user, packs);
 
-  await restoreElsewhere(original);
+  await restoreToNewDeployment(original);
 
   const verifyUrls = [packs[0].verifyUrl, packs[1].verifyUrl, selectiveLink.verify_url, collection.verifyUrl];
   // Without a Google service account no pack is better than caution; a lost file or key would be worse.
@@ -65,10 +65,10 @@ test('every link opens and verifies after a restore', async () => {
 });
 
 test('after a restore, a phone seals the pack that it had uploaded, in the same session', async () => {
-  const original = await startOriginal();
+  const original = await startOriginalDeployment();
   const pack = await uploadPack(original.user);
 
-  await restoreElsewhere(original);
+  await restoreToNewDeployment(original);
 
   expect((await sealPack(original.user, pack)).status).toBe(200);
 });

@@ -17,7 +17,7 @@ async function startRecording(phone, camera) {
 }
 
 describe('the shutter', () => {
-  test('stores ten photos while the first signature is still under way', async () => {
+  test('stores ten photos while the first signature is still pending', async () => {
     const { app, phone } = await createSignedInPhone();
     const { camera } = await openCamera(app);
     blockCalls(phone, 'keyStore.sign');

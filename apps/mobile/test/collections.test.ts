@@ -183,7 +183,7 @@ describe('Photograph again', () => {
     expect(await listServerCollections(app)).toEqual({ 'Unit 4B': ['Move-in', 'Move-out'] });
   });
 
-  test('walks through all packs of the earlier visit, across a pack limit', async () => {
+  test('iterates over all packs of the earlier visit, across a pack limit', async () => {
     const { app } = await createSignedInPhone();
     const collection = await createCollection(app);
     const firstPart = await sealNewPack(app, { photoCount: 2, collection });
@@ -200,7 +200,7 @@ describe('Photograph again', () => {
     ]);
   });
 
-  test('does not walk on into the packs of a later visit', async () => {
+  test('excludes the packs of a later visit', async () => {
     const { app } = await createSignedInPhone();
     const moveIn = await sealNewPack(app, { photoCount: 2 });
     await sealOpenPack(app, (await startRetake(app, moveIn.id, { photoCount: 1 })).packId);

@@ -24,7 +24,7 @@ function killAtStep(phone, stepNumber) {
     kill.hasHappened = true;
   }
   phone.intercept = async (call, proceed) => {
-    // Spares the server a map and previews for each pack.
+    // Keeps the server from rendering a map and previews for each pack.
     if (call.name === 'files.download') return failCall();
     if (!WRITE_OR_REQUEST.test(describeCall(call))) return proceed();
     killIfDue();
@@ -39,11 +39,11 @@ function killAtStep(phone, stepNumber) {
 async function captureAndSeal(app, packId) {
   const camera = app.getCamera(packId);
   await Promise.all([camera.capturePhoto(), camera.startRecording(), camera.stopRecording()]);
-  await sealRemainder(app, packId);
+  await resumeSealing(app, packId);
 }
 
 /** What the user does after a restart: tap Done if the pack is still open. */
-async function sealRemainder(app, packId) {
+async function resumeSealing(app, packId) {
   if (app.unsealedPacks.find(packId)?.state === 'capturing') {
     await app.getCamera(packId).finish();
     await app.getCamera(packId).close();
@@ -96,12 +96,12 @@ test('every capture with a check mark is sealed exactly once, wherever the app i
     const secondKill = killAtStep(phone, recoveryStepNumbers[stepNumber]);
     await runUntilKilled(
       secondKill,
-      restartApp(phone).then((restarted) => sealRemainder(restarted, packId)),
+      restartApp(phone).then((restarted) => resumeSealing(restarted, packId)),
     );
 
     killAtStep(phone, Infinity);
     app = await restartApp(phone);
-    await sealRemainder(app, packId);
+    await resumeSealing(app, packId);
     await app.account.refresh();
 
     const { captures = [], verdict = null } = (await user.request('GET', `/packs/${packId}`)).body;

@@ -91,7 +91,7 @@ describe('signing in', () => {
     await expect(signIn).rejects.toMatchObject({ code });
   });
 
-  test('succeeds when the key registration fails, which the first pack makes up for', async () => {
+  test('succeeds when the key registration fails, which the first pack retries', async () => {
     const phone = await createFakePhone();
     const { session } = await startApp(phone);
     const { email, password } = await createUser();

@@ -65,7 +65,7 @@ describe('the Vault', () => {
     expect(listTitles(app.vault)).toEqual(['Cellar']);
   });
 
-  test('does not bring back a pack that is deleted while a list is under way', async () => {
+  test('does not restore a pack that is deleted while a list request is in flight', async () => {
     const { app, phone, packs } = await createPhoneWithPacks([{ title: 'Roof' }]);
     interceptNextCall(phone, /GET \/packs$/, async (_call, proceed) => {
       const response = await proceed();

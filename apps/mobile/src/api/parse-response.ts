@@ -7,7 +7,7 @@ export interface RawResponse {
   body: string;
 }
 
-/** Matches only status 204, so that a captive portal's 200 is not taken for success. */
+/** Matches only status 204, so that a captive portal's 200 is not treated as success. */
 export const noContentSchema = z.void();
 
 /** Throws the server's error code, or `network_error` for a response that is not the server's. */

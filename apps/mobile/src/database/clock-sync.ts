@@ -1,6 +1,6 @@
 import type { SqlConnection } from '../ports/sql-database';
 
-/** An answer of `GET /time`, with the phone's monotonic clock when it arrived. */
+/** A response of `GET /time`, with the phone's monotonic clock when it arrived. */
 export interface ClockSync {
   serverTime: string;
   monotonicTimeMs: number;

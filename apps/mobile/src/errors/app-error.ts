@@ -11,7 +11,7 @@ type AppErrorCode =
   | 'file_too_large'
   | 'guide_unavailable'
   | 'integrity_unavailable'
-  /** No answer from the server: offline, a timeout, or the page of a captive portal or proxy. */
+  /** No response from the server: offline, a timeout, or the page of a captive portal or proxy. */
   | 'network_error'
   | 'session_expired'
   | 'storage_full'

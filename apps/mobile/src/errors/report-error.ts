@@ -1,7 +1,7 @@
 import type { Ports } from '../ports/ports';
 import { getErrorCode, hasErrorCode } from './app-error';
 
-/** Records a non-fatal error as `<operation>.<code>`, unless it is normal for a phone in the field. */
+/** Records a non-fatal error as `<operation>.<code>`, unless its code is expected in normal use. */
 export function reportError(ports: Pick<Ports, 'crashReporter'>, operation: string, error: unknown): void {
   if (
     hasErrorCode(error, 'aborted', 'network_error', 'pack_limit_reached', 'session_expired', 'storage_full')

@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useServices } from '../services-context';
 
-/** Calls `refresh`, which must be stable, when the screen or the app comes to the front or the network returns. */
+/** Calls `refresh`, which must be stable, when the screen or the app gains focus or the network returns. */
 export function useFocusRefresh(refresh: () => void): void {
   const { appFocus, network } = useServices().ports;
   useFocusEffect(

@@ -4,7 +4,7 @@ export type PermissionName = 'camera' | 'microphone' | 'location' | 'notificatio
 export type PermissionStatus = 'granted' | 'denied' | 'blocked';
 
 export interface Permissions {
-  /** Android reveals 'blocked' only in the answer to a request. */
+  /** Android reveals 'blocked' only in the result of `request`. */
   isGranted(name: PermissionName): Promise<boolean>;
   /** Shows the system dialog unless the permission is granted or blocked. */
   request(name: PermissionName): Promise<PermissionStatus>;

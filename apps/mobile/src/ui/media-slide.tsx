@@ -13,7 +13,7 @@ export interface MediaItem {
   uri: string | null;
   /** Shown until `uri` has loaded. */
   thumbnailUri: string | null;
-  /** A photo's is loaded only once the user zooms in. Null while it is out of reach. */
+  /** A photo's is loaded only once the user zooms in. Null while it is unavailable. */
   originalUri: string | null;
 }
 

@@ -6,7 +6,7 @@ import { LoadingState } from './loading-state';
 
 interface RequestStateProps {
   failureTitle: string;
-  /** Null while the request is under way. */
+  /** Null while the request is in flight. */
   errorCode: string | null;
   onRetry: () => void;
 }

@@ -18,17 +18,17 @@ describe('sign-in', () => {
   test('names each invalid field', async () => {
     await renderSignedOutApp();
 
-    await signIn({ email: 'ann', password: 'short' });
+    await signIn({ email: 'user', password: 'short' });
 
     expect(await screen.findByText('Enter an e-mail address, like name@example.com.')).toBeVisible();
     expect(screen.getByText('A password has at least 8 characters.')).toBeVisible();
   });
 
-  test('says when the server is out of reach', async () => {
+  test('says when the server is unreachable', async () => {
     const { phone } = await renderSignedOutApp();
     phone.set({ isOnline: false });
 
-    await signIn({ email: 'ann@example.com', password: 'correct horse' });
+    await signIn({ email: 'user@example.com', password: 'correct horse' });
 
     expect(await screen.findByText("Can't reach sign-in, retry")).toBeVisible();
   });

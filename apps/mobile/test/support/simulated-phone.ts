@@ -44,7 +44,7 @@ export async function restartApp(phone) {
 }
 
 /**
- * A new phone, signed in to `user` or a new account, with no request under way. `app` holds the account's stores.
+ * A new phone, signed in to `user` or a new account, with no request in flight. `app` holds the account's stores.
  * Map downloads fail unless `downloadsMaps` is set, since the server would render one for every sealed pack.
  */
 export async function createSignedInPhone({ user, settings, downloadsMaps = false, ...userOptions } = {}) {

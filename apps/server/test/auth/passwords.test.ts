@@ -9,11 +9,11 @@ const client = createAuthClient(server);
 
 describe('sign-in', () => {
   test('ignores the case of the address and the spaces around it', async () => {
-    const { id, password } = await createUser(server, { email: 'ann@example.com' });
+    const { id, password } = await createUser(server, { email: 'user@example.com' });
 
-    const tokens = await client.signIn({ email: 'Ann@Example.com ', password });
+    const tokens = await client.signIn({ email: 'User@Example.com ', password });
 
-    expect(tokens.user).toEqual({ id, email: 'ann@example.com' });
+    expect(tokens.user).toEqual({ id, email: 'user@example.com' });
   });
 
   test.each([
@@ -25,7 +25,7 @@ describe('sign-in', () => {
         (await client.post('google', { id_token: `fake-google:${createEmail('gmail.com')}` })).body.user
           .email,
     ],
-  ])('gives the one refusal for %s', async (_name, prepareEmail) => {
+  ])('returns the same error for %s', async (_name, prepareEmail) => {
     const response = await client.post('sign-in', {
       email: await prepareEmail(),
       password: 'wrong-password',

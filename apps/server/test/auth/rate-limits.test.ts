@@ -39,7 +39,7 @@ describe('passwords', () => {
     expect((await createAuthClient(server).post('sign-in', credentials)).status).toBe(200);
   });
 
-  test('a password reset lifts the limit', async () => {
+  test('a password reset clears the limit', async () => {
     const { client, credentials } = await createLimitedClient();
 
     await client.resetPassword(credentials.email, 'new-password');

@@ -133,10 +133,10 @@ test('mails a notice instead of a code to an existing account', async () => {
 });
 
 test.each([
-  ['email', { email: 'ann@example.com, bob@example.com', password: 'first-password' }],
-  ['email', { email: 'ann@example.com\r\nBcc: bob@example.com', password: 'first-password' }],
-  ['password', { email: 'ann@example.com', password: 'short' }],
-  ['password', { email: 'ann@example.com', password: 'x'.repeat(257) }],
+  ['email', { email: 'user@example.com, other@example.com', password: 'first-password' }],
+  ['email', { email: 'user@example.com\r\nBcc: other@example.com', password: 'first-password' }],
+  ['password', { email: 'user@example.com', password: 'short' }],
+  ['password', { email: 'user@example.com', password: 'x'.repeat(257) }],
 ])('names an invalid %s (case %#)', async (field, body) => {
   const response = await createAuthClient(server).post('sign-up', body);
 

@@ -395,7 +395,7 @@ describe('admin commands', () => {
     ['paid 12345', 'reference "12345" does not have the form'],
     ['paid PP-00000-00000 --at 2999-01-01', 'is in the future'],
     ['paid PP-00000-00000 --at 01/02/2027', 'Expected a date such as'],
-    ['plan-changed ann@example.com gold', 'Expected personal or pro'],
+    ['plan-changed user@example.com gold', 'Expected personal or pro'],
     ['plan-cancelled nobody@example.com', 'no account has the address nobody@example.com'],
   ])('"%s" is refused with its cause', async (commandLine, expectedMessage) => {
     await expect(runCommand(commandLine)).rejects.toThrow(expectedMessage);

@@ -27,22 +27,24 @@ describe('references', () => {
 });
 
 describe('settings', () => {
-  const parse = (environment) =>
+  const parseBillingSettings = (environment) =>
     parseSettings(billingSettingsSchema, { PAYMENT_INSTRUCTIONS: 'Pay.', ...environment });
 
   test.each(['9.9', '9,90', '09.90'])('reads the price %j as 9.90', (text) => {
-    expect(parse({ PRICE_PRO_MONTH: text }).PRICE_PRO_MONTH).toBe('9.90');
+    expect(parseBillingSettings({ PRICE_PRO_MONTH: text }).PRICE_PRO_MONTH).toBe('9.90');
   });
 
   test.each(['1,000', '$9', '-1', '1e3'])('refuses the price %j by name', (text) => {
-    expect(() => parse({ PRICE_PRO_YEAR: text })).toThrow('PRICE_PRO_YEAR is malformed');
+    expect(() => parseBillingSettings({ PRICE_PRO_YEAR: text })).toThrow('PRICE_PRO_YEAR is malformed');
   });
 
   test('refuses an unknown currency', () => {
-    expect(() => parse({ PRICE_CURRENCY: 'EURO' })).toThrow('PRICE_CURRENCY is malformed');
+    expect(() => parseBillingSettings({ PRICE_CURRENCY: 'EURO' })).toThrow('PRICE_CURRENCY is malformed');
   });
 
   test('requires payment instructions', () => {
-    expect(() => parse({ PAYMENT_INSTRUCTIONS: undefined })).toThrow('PAYMENT_INSTRUCTIONS is not set');
+    expect(() => parseBillingSettings({ PAYMENT_INSTRUCTIONS: undefined })).toThrow(
+      'PAYMENT_INSTRUCTIONS is not set',
+    );
   });
 });

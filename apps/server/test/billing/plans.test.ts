@@ -247,7 +247,7 @@ describe('pack dates', () => {
     expect(await getExpiryDate(user, pack)).toBe(expiryDate);
   });
 
-  test('a seal that an upgrade overtakes gets the longer retention', async () => {
+  test('a seal that commits after a concurrent upgrade gets the longer retention', async () => {
     const user = await createUserAt('2027-01-10T12:00Z', 'personal');
     server.clock.set('2027-01-20T12:00:01Z');
     await orderPlan(user, 'pro');
@@ -259,7 +259,7 @@ describe('pack dates', () => {
     expect(expiresAt).toEqual(new Date('2028-01-20T12:00Z'));
   });
 
-  test('an upgrade does not bring back a pack that is past its date', async () => {
+  test('an upgrade does not restore a pack that is past its date', async () => {
     const user = await createUser(server);
     const pack = await createSealedPack(user);
     server.clock.advance({ days: 15 });
@@ -334,7 +334,7 @@ describe('archival', () => {
     expect(archival_until).toBe(quotes.find((quote) => quote.years === years).archival_until);
   });
 
-  test('a refund takes back its own years', async () => {
+  test('a refund removes only its own years', async () => {
     const { user, pack } = await createFreePack();
     const firstCheckout = await orderArchival(user, pack, 1);
     server.clock.set('2027-11-01T12:00Z');

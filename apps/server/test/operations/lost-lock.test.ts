@@ -1,4 +1,4 @@
-// A process whose database connection is cut loses its locks, but a storage write that it has begun still lands.
+// A process that loses its database connection loses its locks, but its pending storage write still completes.
 import { sql } from 'kysely';
 import { afterEach, expect, test, vi } from 'vitest';
 import { cleanupJob } from '../../src/features/files/cleanup-job';
@@ -10,24 +10,24 @@ import { verifyLink } from '../support/verify-link';
 const server = useTestServer({ trustSimulatedRoot: true });
 afterEach(() => vi.restoreAllMocks());
 
-/** Wraps a storage write so that it first loses its transaction, then waits for `overtake`. */
-function delayWrite(write, overtake) {
+/** Wraps a storage write so that it first loses its transaction, then waits for `runConflictingRequest`. */
+function delayWrite(write, runConflictingRequest) {
   return async (...writeArguments) => {
     await sql`
       select pg_terminate_backend(pid) from pg_stat_activity
       where datname = current_database() and state = 'idle in transaction'
     `.execute(server.database);
-    await overtake();
+    await runConflictingRequest();
     return write(...writeArguments);
   };
 }
 
-function delayNextCommit(overtake) {
+function delayNextCommit(runConflictingRequest) {
   const { storage } = server.dependencies;
   const { stage } = storage;
   vi.spyOn(storage, 'stage').mockImplementationOnce(async (...stageArguments) => {
     const stagedFile = await stage(...stageArguments);
-    return { ...stagedFile, commit: delayWrite(stagedFile.commit, overtake) };
+    return { ...stagedFile, commit: delayWrite(stagedFile.commit, runConflictingRequest) };
   });
 }
 

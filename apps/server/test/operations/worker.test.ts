@@ -36,7 +36,7 @@ async function startLongJob() {
   return waitUntil(() => finishJob);
 }
 
-function cutConnectionAtCompletion(finishJob) {
+function terminateConnectionAtCompletion(finishJob) {
   return server.database.transaction().execute(async (transaction) => {
     const ids = (await listMailJobs()).map(({ id }) => id);
     await sql`select from graphile_worker._private_jobs where id = any(${ids}) for update`.execute(
@@ -49,10 +49,10 @@ function cutConnectionAtCompletion(finishJob) {
   });
 }
 
-test("the worker goes on after it loses its connection while recording a job's result", async () => {
+test("the worker continues after it loses its connection while recording a job's result", async () => {
   await startTestWorker();
   const [finishFirstJob, finishSecondJob] = [await startLongJob(), await startLongJob()];
-  await cutConnectionAtCompletion(finishFirstJob);
+  await terminateConnectionAtCompletion(finishFirstJob);
   finishSecondJob();
 
   await queueReceipt();
@@ -63,14 +63,14 @@ test("the worker goes on after it loses its connection while recording a job's r
 test('the restart after a lost connection does not wait for a long job', async () => {
   await startTestWorker();
   await startLongJob();
-  await cutConnectionAtCompletion(await startLongJob());
+  await terminateConnectionAtCompletion(await startLongJob());
 
   await queueReceipt();
 
   await expect.poll(() => sendMail.mock.calls.length, { timeout: 30_000 }).toBe(3);
 });
 
-test('a long job of a live process is not taken for abandoned', async () => {
+test('a long job of a live process is not treated as abandoned', async () => {
   vi.useFakeTimers({ toFake: ['setInterval', 'clearInterval'] });
   onTestFinished(() => vi.useRealTimers());
   await startTestWorker();
@@ -85,7 +85,7 @@ test('a long job of a live process is not taken for abandoned', async () => {
 });
 
 test("the queue keeps no address from a failed job's error", async () => {
-  sendMail.mockRejectedValue(new Error('550 <ann@example.com> is unknown'));
+  sendMail.mockRejectedValue(new Error('550 <user@example.com> is unknown'));
   await queueReceipt();
 
   await server.runQueuedJobs();

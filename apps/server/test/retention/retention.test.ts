@@ -68,7 +68,7 @@ describe('expiry', () => {
 
 describe('reminders', () => {
   /** Runs the account's job at `time`, and returns the mails that this run sent. */
-  async function remindAt(time, user) {
+  async function runReminderJobAt(time, user) {
     server.clock.set(time);
     const earlierMailCount = server.mailer.sentMails.length;
     await reminderJob.run(server.dependencies, { user_id: user.id });
@@ -80,13 +80,14 @@ describe('reminders', () => {
     server.clock.set(`${firstDate}T00:30Z`);
     for (let dayIndex = 0; dayIndex < dayCount; dayIndex++) {
       const now = server.clock.now();
-      for (const mail of await remindAt(now, user)) subjects[now.toISOString().slice(0, 10)] = mail.subject;
+      for (const mail of await runReminderJobAt(now, user))
+        subjects[now.toISOString().slice(0, 10)] = mail.subject;
       server.clock.advance({ days: 1 });
     }
     return subjects;
   }
 
-  test('go out 30, 7 and 1 days before the expiry', async () => {
+  test('are sent 30, 7 and 1 days before the expiry', async () => {
     const { user } = await createPack('personal');
 
     expect(await listDailySubjects(user, '2027-06-05', 40)).toEqual({
@@ -105,22 +106,22 @@ describe('reminders', () => {
     ]);
   });
 
-  test('make up for a day on which the job did not run', async () => {
+  test('are sent late after a day on which the job did not run', async () => {
     const { user } = await createPack();
 
-    expect(await remindAt('2027-01-19', user)).toMatchObject([
+    expect(await runReminderJobAt('2027-01-19', user)).toMatchObject([
       { subject: '1 Photo Proof pack will expire in 5 days' },
     ]);
   });
 
   test('follow the new date after an archival purchase', async () => {
     const { user, pack } = await createPack();
-    await remindAt('2027-01-17', user);
+    await runReminderJobAt('2027-01-17', user);
 
     await orderArchival(user, pack, 1);
 
-    expect(await remindAt('2027-01-23', user)).toHaveLength(0);
-    expect(await remindAt('2027-12-25', user)).toHaveLength(1);
+    expect(await runReminderJobAt('2027-01-23', user)).toHaveLength(0);
+    expect(await runReminderJobAt('2027-12-25', user)).toHaveLength(1);
   });
 
   test('two daily runs send an account one mail for all of its packs', async () => {
@@ -142,7 +143,7 @@ describe('reminders', () => {
   test('concurrent jobs send one mail', async () => {
     const { user } = await createPack();
 
-    await Promise.all([remindAt('2027-01-17', user), remindAt('2027-01-17', user)]);
+    await Promise.all([runReminderJobAt('2027-01-17', user), runReminderJobAt('2027-01-17', user)]);
 
     expect(await receiveMails(user)).toHaveLength(1);
   });
@@ -155,12 +156,12 @@ describe('reminders', () => {
       '421',
     );
 
-    expect(await remindAt('2027-01-17T01:00Z', user)).toHaveLength(1);
+    expect(await runReminderJobAt('2027-01-17T01:00Z', user)).toHaveLength(1);
   });
 
   test('the download link works days later, after the owner has revoked every link', async () => {
     const { user, pack } = await createPack();
-    const [mail] = await remindAt('2027-01-17', user);
+    const [mail] = await runReminderJobAt('2027-01-17', user);
     await user.request('DELETE', `/links/${pack.slug}`);
     server.clock.set('2027-01-24T11:00Z');
 
@@ -174,7 +175,7 @@ describe('reminders', () => {
     const { user } = await createPack();
     await insertPackRows(user, 102);
 
-    const [mail] = await remindAt('2027-01-17', user);
+    const [mail] = await runReminderJobAt('2027-01-17', user);
 
     expect(mail.text.match(/^Download: /gm)).toHaveLength(100);
     expect(mail.text).toContain('3 more packs');

@@ -161,13 +161,15 @@ describe('refusals', () => {
 });
 
 describe('references', () => {
-  const referTo = (pack) => ({ captures: [{ reference_sha256: pack.submission.captures[0].sha256 }] });
+  const createReferenceOptions = (pack) => ({
+    captures: [{ reference_sha256: pack.submission.captures[0].sha256 }],
+  });
 
   test("rejects a reference to another account's photo", async () => {
     const earlierPack = await createSealedPack(await createUser(server));
     const user = await createUser(server);
 
-    const response = await submitPack(user, await buildPack(user, referTo(earlierPack)));
+    const response = await submitPack(user, await buildPack(user, createReferenceOptions(earlierPack)));
 
     expect(response.body.error.code).toBe('reference_not_found');
   });
@@ -177,6 +179,8 @@ describe('references', () => {
     const earlierPack = await createSealedPack(user);
     await user.request('DELETE', `/packs/${earlierPack.id}`);
 
-    expect((await submitPack(user, await buildPack(user, referTo(earlierPack)))).status).toBe(200);
+    expect((await submitPack(user, await buildPack(user, createReferenceOptions(earlierPack)))).status).toBe(
+      200,
+    );
   });
 });

@@ -122,7 +122,7 @@ test('an upload URL does not rewrite a sealed file', async () => {
   expect((await stat(filePath)).ino).toBe(ino);
 });
 
-test('an upload under way does not revive a deleted pack', async () => {
+test('an upload in flight does not restore a deleted pack', async () => {
   const { user, pack, url, content, filePath } = await prepareUpload();
   const { upload, outcome } = startUpload(url);
   await waitForStagedFileCount(1);
@@ -134,7 +134,7 @@ test('an upload under way does not revive a deleted pack', async () => {
   expect(existsSync(filePath)).toBe(false);
 });
 
-test('an upload under way for a replaced manifest is not stored', async () => {
+test('an upload in flight for a replaced manifest is not stored', async () => {
   const { user, pack, url, content, filePath } = await prepareUpload();
   const { upload, outcome } = startUpload(url);
   await waitForStagedFileCount(1);

@@ -10,7 +10,7 @@ const CLAIMS = {
   aud: CLIENT_ID,
   azp: 'android.apps.googleusercontent.com',
   sub: '110169484474386276334',
-  email: 'Ann@Example.com',
+  email: 'User@Example.com',
   email_verified: true,
   hd: 'example.com',
   exp: NOW.getTime() / 1000 + 3600,
@@ -36,7 +36,7 @@ test('reads the account from a valid token', async () => {
 
   expect(result.account).toEqual({
     subject: '110169484474386276334',
-    email: 'ann@example.com',
+    email: 'user@example.com',
     isEmailVerified: true,
     hostedDomain: 'example.com',
   });

@@ -6,7 +6,7 @@ import { afterAll, afterEach } from 'vitest';
 export const NO_RESPONSE = new Promise(() => {});
 
 /**
- * Stands in for a remote service on loopback. A test sets `respond`, which maps a request to
+ * A fake remote service on loopback. A test sets `respond`, which maps a request to
  * `{ status, headers, json | body }`, and reads `requests`.
  */
 export async function useLocalHttpServer() {

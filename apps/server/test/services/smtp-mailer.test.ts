@@ -6,7 +6,7 @@ import { startMailCatcher } from '../../dev/mail-catcher';
 import { applyTlsDefault, createSmtpMailer } from '../../src/adapters/smtp-mailer';
 
 const FROM = 'Photo Proof <no-reply@example.com>';
-const MAIL = { to: 'ann@example.com', subject: 'Receipt', text: 'Thank you.' };
+const MAIL = { to: 'user@example.com', subject: 'Receipt', text: 'Thank you.' };
 
 async function startSmtpServer(options) {
   const deliveries = [];
@@ -33,14 +33,14 @@ test('delivers text in any script as plain text', async () => {
   const { host, deliveries } = await startSmtpServer();
 
   await createSmtpMailer(`smtp://${host}`, FROM).sendMail({
-    to: 'ann@example.com',
+    to: 'user@example.com',
     subject: 'Küche 台所',
     text: '<b>🏠</b>\n.\nEnd\n',
   });
 
   expect(deliveries).toMatchObject([
     {
-      recipients: ['ann@example.com'],
+      recipients: ['user@example.com'],
       message: {
         from: { value: [{ name: 'Photo Proof', address: 'no-reply@example.com' }] },
         subject: 'Küche 台所',
@@ -56,11 +56,11 @@ test('keeps a line break in the subject from starting a header', async () => {
 
   await createSmtpMailer(`smtp://${host}`, FROM).sendMail({
     ...MAIL,
-    subject: 'Unit 4\r\nBcc: bob@example.com',
+    subject: 'Unit 4\r\nBcc: other@example.com',
   });
 
   expect(deliveries).toMatchObject([
-    { recipients: ['ann@example.com'], message: { subject: 'Unit 4 Bcc: bob@example.com' } },
+    { recipients: ['user@example.com'], message: { subject: 'Unit 4 Bcc: other@example.com' } },
   ]);
 });
 

@@ -31,7 +31,7 @@ test('is unhealthy once its volume is replaced by an empty mount point', async (
   await expect(storage.checkHealth()).rejects.toThrow('ENOENT');
 });
 
-test("closes the packs to the host's other users", async () => {
+test('creates the packs directory with mode 0700', async () => {
   const { storage, directory } = await openStorage('private');
 
   await (await storage.stage('packs/a/0', Readable.from(Buffer.from('abc')), 3)).commit();

@@ -37,7 +37,7 @@ export const CameraControls = observer(function CameraControls({
   const navigation = useAppNavigation();
 
   async function finishPack(): Promise<void> {
-    // `replace` acts on the front screen, which is another one if the user has gone back meanwhile.
+    // `replace` acts on the focused screen, which is another one if the user has gone back meanwhile.
     if ((await store.finish()) && navigation.isFocused()) navigation.replace('Sealing', { packId });
   }
 

@@ -101,7 +101,7 @@ export class CameraStore {
     void this.#context.serverClock.sync();
   }
 
-  /** A recording under way is stopped and kept. */
+  /** A recording in progress is stopped and kept. */
   deactivate(): void {
     this.#stopWatchingLocation?.();
     this.#stopWatchingLocation = null;

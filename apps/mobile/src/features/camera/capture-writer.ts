@@ -75,7 +75,7 @@ export class CaptureWriter {
     return this.#enqueue(index, (capture) => this.#erase(capture));
   }
 
-  /** Rejects if an operation that is under way fails. */
+  /** Rejects if an operation in progress fails. */
   async waitUntilIdle(): Promise<void> {
     await this.#queue.waitUntilIdle();
   }
@@ -119,7 +119,7 @@ export class CaptureWriter {
     this.#pack.changeCapture(index, { signedFile });
   }
 
-  /** A file that the server would refuse gets no check mark, so the user can take it again on the spot. */
+  /** A file that the server would refuse gets no check mark, so the user can retake it immediately. */
   async #enforceLimits(capture: StoredCapture, { bytes, duration_ms }: FileFields): Promise<void> {
     const maxDurationMs = this.#pack.limits.maxVideoDurationMs + VIDEO_DURATION_TOLERANCE_MS;
     if (bytes <= MAX_FILE_BYTES[capture.kind] && (duration_ms ?? 0) <= maxDurationMs) return;

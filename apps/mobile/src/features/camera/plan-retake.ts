@@ -33,7 +33,7 @@ export async function planRetake(
   packId: string,
 ): Promise<RetakePlan> {
   const { collections, images } = stores;
-  const packs = await listJobPacks(stores, packId);
+  const packs = await listVisitPacks(stores, packId);
   const photos = packs.flatMap(({ id, captures }) =>
     captures.filter(({ record }) => record.kind === 'photo').map((capture) => ({ ...capture, packId: id })),
   );
@@ -65,7 +65,7 @@ export async function planRetake(
 }
 
 /** The pack and the later packs of its collection, up to the first that belongs to another visit. */
-async function listJobPacks(stores: Stores, packId: string): Promise<PackDetail[]> {
+async function listVisitPacks(stores: Stores, packId: string): Promise<PackDetail[]> {
   const packIds = [packId, ...(await listLaterPackIds(stores, packId))];
   const packs: PackDetail[] = [];
   for (const pack of await Promise.all(packIds.map((id) => getFreshOrCachedDetail(stores.packCache, id)))) {

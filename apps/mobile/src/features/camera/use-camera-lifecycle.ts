@@ -3,7 +3,7 @@ import { useEffect, useSyncExternalStore } from 'react';
 import { useServices } from '../../services-context';
 import type { CameraStore } from './camera-store';
 
-/** Keeps `store` active while both the screen and the app are in front, and returns whether they are. */
+/** Keeps `store` active while both the screen and the app are focused, and returns whether they are. */
 export function useCameraLifecycle(store: CameraStore): boolean {
   const { appFocus } = useServices().ports;
   const navigation = useNavigation();

@@ -27,7 +27,7 @@ export class ServerClock {
       bootCount !== null && sync?.bootCount === bootCount && this.#getElapsedMs(sync) >= 0;
   }
 
-  /** Never rejects: after a failure the previous answer stays in use. */
+  /** Never rejects: after a failure the previous sync stays in use. */
   async sync(): Promise<void> {
     const { clock, database } = this.#ports;
     try {
@@ -43,7 +43,7 @@ export class ServerClock {
     }
   }
 
-  /** Needs the network only if this installation has never had an answer. */
+  /** Needs the network only if this installation has never synced. */
   async ensureSynced(): Promise<void> {
     if (!this.#lastSync) await this.sync();
     this.#requireSync();
@@ -60,7 +60,7 @@ export class ServerClock {
     };
   }
 
-  /** Falls back to the phone's own clock between a reboot and the next answer. */
+  /** Falls back to the phone's own clock between a reboot and the next sync. */
   estimateTimeMs(): number {
     if (!this.#lastSync || !this.#isSyncedSinceBoot) return this.#ports.clock.getWallTimeMs();
     return Date.parse(this.#lastSync.serverTime) + this.#getElapsedMs(this.#lastSync);

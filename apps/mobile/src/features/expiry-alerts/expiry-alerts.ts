@@ -12,7 +12,7 @@ const ALERT_LEAD_DAYS = 3;
 /** Android refuses more than 500 alarms from one app. Later alerts are scheduled as earlier ones pass. */
 const MAX_ALERT_COUNT = 200;
 
-/** Keeps the scheduled alerts in step with the cached expiry dates until the account signs out. */
+/** Keeps the scheduled alerts in sync with the cached expiry dates until the account signs out. */
 export function watchExpiryDates({ ports, signal }: UserContext, packCache: PackCache): void {
   const reconcile = coalesceCalls(() =>
     reconcileExpiryAlerts(ports, signal.aborted ? [] : packCache.summaries),

@@ -14,7 +14,7 @@ export interface DetailCapture {
   record: CaptureRecord;
   /** A local file. Null for a video, and until the file has been downloaded. */
   thumbnailUri: string | null;
-  /** The thumbnail stands in while the server is out of reach. */
+  /** Falls back to `thumbnailUri` while the server is unreachable. */
   previewUri: string | null;
   originalUrl: string;
 }

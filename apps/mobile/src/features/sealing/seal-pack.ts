@@ -11,7 +11,7 @@ import { uploadPack } from './upload-pack';
 
 /** Google allows a minute for the preparation of the token provider. */
 const INTEGRITY_TIMEOUT_MS = 75_000;
-/** A seal without a token fails device attestation for ever, so this many attempts fail first. */
+/** A seal without a token fails device attestation permanently, so this many attempts fail first. */
 const MAX_INTEGRITY_FAILURE_COUNT = 5;
 
 export interface SealingProgress {

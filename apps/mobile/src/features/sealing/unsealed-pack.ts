@@ -85,7 +85,7 @@ export class UnsealedPack {
     return firstCapture ? this.getThumbnailUri(firstCapture.index) : null;
   }
 
-  /** The guides that no capture repeats yet. Discarding a capture brings its guide back. */
+  /** The guides that no capture repeats yet. Discarding a capture restores its guide. */
   get remainingGuides(): Guide[] {
     const references = new Set(this.captures.map((capture) => capture.shutter.reference_sha256));
     return (this.guides ?? []).filter((guide) => !references.has(guide.sha256));

@@ -8,7 +8,7 @@ import { cleanText } from '../../text/clean-text';
 import type { UserContext } from './user-context';
 
 export class AccountStore {
-  /** The last answer of `GET /me`. */
+  /** The last response of `GET /me`. */
   details: Account | null = null;
   isLimitReached = false;
   capturerName: string | null = null;

@@ -25,7 +25,7 @@ export class PackCache {
   readonly #images: ImageCache;
   readonly #summaries = observable.map<string, PackSummary>({}, { deep: false });
   readonly #details = observable.map<string, PackDetail>({}, { deep: false });
-  /** Keeps a response that was under way during a deletion from bringing the pack back. */
+  /** Keeps a response that was in flight during a deletion from restoring the pack. */
   readonly #deletedIds = new Set<string>();
 
   constructor(context: UserContext, images: ImageCache) {

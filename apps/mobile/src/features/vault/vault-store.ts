@@ -82,7 +82,7 @@ export class VaultStore {
   }
 
   get rows(): VaultRow[] {
-    // Beyond the fetched pages the cache may have gaps, so it is shown only when the server is out of reach.
+    // Beyond the fetched pages the cache may have gaps, so it is shown only when the server is unreachable.
     const oldestSealedAt = (this.isStale ? null : this.#currentListing?.end?.sealedAt) ?? '';
     const summaries = this.#stores.packCache.summaries.filter((pack) => pack.sealed_at >= oldestSealedAt);
     return filterSummaries(summaries, this.filter, this.#context.serverClock.estimateTimeMs()).map((pack) =>

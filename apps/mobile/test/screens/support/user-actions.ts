@@ -1,7 +1,7 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { waitUntil } from '../../support/wait-until';
 
-/** Waits until the control is on the front screen and enabled, then presses it. */
+/** Waits until the control is on the focused screen and enabled, then presses it. */
 export async function pressControl(name, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
 }
