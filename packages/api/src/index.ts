@@ -8,6 +8,7 @@ export * from './ids';
 export * from './limits';
 export * from './link-view';
 export * from './links';
+export * from './paper-size';
 export * from './plans';
 export * from './sealing';
 export * from './search-text';

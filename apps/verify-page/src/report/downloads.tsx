@@ -3,7 +3,7 @@ import { Download, FileArchive, FileBraces, FileText, Scale, type LucideIcon } f
 import type { JSX } from 'preact';
 import type { PackCheck } from '../checking/pack-check';
 import { Section } from '../ui/section';
-import { getPaperSize } from './paper-size';
+import { getBrowserPaperSize } from './paper-size';
 
 interface DownloadsProps {
   linkPath: string;
@@ -18,7 +18,7 @@ interface DownloadRowProps {
 }
 
 export function Downloads({ linkPath, packs }: DownloadsProps): JSX.Element {
-  const paper = getPaperSize(navigator.language);
+  const paper = getBrowserPaperSize(navigator.language);
   const [earliestExpiry] = packs.flatMap(({ link }) => link?.available_until ?? []).sort();
   return (
     <Section title="Keep a copy" id="downloads">

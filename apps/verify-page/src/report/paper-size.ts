@@ -1,8 +1,7 @@
-// From the `paperSize` element of Unicode CLDR's supplemental data.
-const LETTER_REGIONS = new Set('BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' '));
+import { getPaperSize, type PaperSize } from '@photo-proof/api';
 
-export function getPaperSize(languageTag: string): 'letter' | 'a4' {
+/** A browser's `languageTag` may have no region, in which case the most likely one is used. */
+export function getBrowserPaperSize(languageTag: string): PaperSize {
   // Some Linux browsers append a POSIX modifier (`en-US@posix`), which `Intl.Locale` refuses.
-  const { region = '' } = new Intl.Locale(languageTag.replace(/@.*/, '')).maximize();
-  return LETTER_REGIONS.has(region) ? 'letter' : 'a4';
+  return getPaperSize(new Intl.Locale(languageTag.replace(/@.*/, '')).maximize().baseName);
 }
