@@ -231,6 +231,18 @@ describe('a recording', () => {
     expect([camera.isRecording, listStatuses(camera)]).toEqual([false, ['saved']]);
   });
 
+  test('is stopped and kept when the screen loses focus while the camera keeps recording', async () => {
+    const { app, phone } = await createSignedInPhone();
+    const { camera } = await openCamera(app);
+    const { stored } = await startRecording(phone, camera);
+
+    camera.deactivate();
+
+    expect(phone.activeRecording).toBeNull();
+    await stored;
+    expect(listStatuses(camera)).toEqual(['saved']);
+  });
+
   test('is hashed once and uploaded by its path, never passing through JavaScript', async () => {
     const { app, phone } = await createSignedInPhone();
     const { packId, camera } = await openCamera(app);
