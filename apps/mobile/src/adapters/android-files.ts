@@ -44,12 +44,15 @@ function findEntry(path: FilePath): File | Directory | undefined {
 async function downloadAtomically(url: string, path: FilePath): Promise<void> {
   const target = new File(getFileUri(path));
   const temporaryPath: FilePath = `${path}.${randomUUID()}.tmp`;
+  const temporaryFile = new File(getFileUri(temporaryPath));
   target.parentDirectory.create({ intermediates: true, idempotent: true });
+  // A task has a read timeout of 60 s. `File.downloadFileAsync` has 10 s, less than a large PDF takes to render.
+  const task = File.createDownloadTask(url, temporaryFile);
   try {
-    // Without a progress listener, the download blocks the one thread that all Expo modules share.
-    const file = await File.downloadFileAsync(url, new File(getFileUri(temporaryPath)), { onProgress() {} });
-    await file.move(target, { overwrite: true });
+    await task.downloadAsync();
+    await temporaryFile.move(target, { overwrite: true });
   } finally {
+    task.release();
     findEntry(temporaryPath)?.delete();
   }
 }
