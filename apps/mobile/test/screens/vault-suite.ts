@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { sealNewPack } from '../support/packs';
 import { interceptCalls } from '../support/port-calls';
 import { createSealedPack, expirePack, setPackExpiry } from '../support/test-server';
 import { waitUntil } from '../support/wait-until';
-import { renderVault } from './support/render-app';
+import { renderSignedInApp, renderVault } from './support/render-app';
 import { enterText, pressControl, pressInDialog, returnToApp } from './support/user-actions';
 
 describe('Vault', () => {
@@ -94,6 +95,32 @@ describe('search', () => {
     await pressControl('Back');
 
     expect(await screen.findByText('Roof')).toBeVisible();
+  });
+});
+
+describe('a capture from a phone whose clock was set to 2001', () => {
+  async function openBackdatedPack() {
+    const { app, phone } = await renderSignedInApp();
+    phone.shiftWallClock(Date.parse('2001-06-15T12:00:00.000Z') - Date.now());
+    await sealNewPack(app, { title: 'Roof' });
+    await pressControl('Roof');
+  }
+
+  test("has the server's time in Pack Detail", async () => {
+    await openBackdatedPack();
+
+    const cell = await screen.findByLabelText(/^Captured: /);
+
+    expect(cell).toHaveAccessibleName(/^Captured: \d+ \w+ (?!2001)\d{4}, .* By the server’s clock\./);
+  });
+
+  test("has the server's time in the gallery", async () => {
+    await openBackdatedPack();
+
+    await pressControl(/Photo 1/);
+
+    expect(await screen.findByText(/^By the server’s clock\. .* June 2001/)).toBeVisible();
+    expect(screen.getAllByText(/2001/)).toHaveLength(1);
   });
 });
 

@@ -1,9 +1,8 @@
-import { describeLocation, getCaptureLabel } from '@photo-proof/protocol/presentation';
+import { describeCaptureTime, describeLocation, getCaptureLabel } from '@photo-proof/protocol/presentation';
 import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import type { ScreenProps } from '../../navigation/routes';
 import { Footer } from '../../ui/footer';
-import { formatDate, formatExactTime } from '../../ui/format-dates';
 import { Header } from '../../ui/header';
 import { MediaViewer } from '../../ui/media-viewer';
 import { UNTITLED_PACK } from '../../ui/pack-text';
@@ -18,8 +17,9 @@ export const GalleryScreen = observer(function GalleryScreen({ route }: ScreenPr
   const store = usePackDetail(route.params.packId);
   const [position, setPosition] = useState(route.params.position);
   const record = store.captures[position]?.record;
-  if (!record) return <MissingPack store={store} />;
+  if (!store.detail || !record) return <MissingPack store={store} />;
 
+  const time = describeCaptureTime(record, store.detail.sealed_at);
   const items = store.captures.map(
     ({ record: { kind }, thumbnailUri, previewUri, originalUrl }, itemPosition) => ({
       kind,
@@ -33,7 +33,7 @@ export const GalleryScreen = observer(function GalleryScreen({ route }: ScreenPr
   return (
     <Screen>
       <Header
-        overline={store.detail?.title ?? UNTITLED_PACK}
+        overline={store.detail.title ?? UNTITLED_PACK}
         title={getCaptureLabel(record.kind, position + 1)}
       />
       <MediaViewer items={items} position={position} onPositionChange={setPosition} />
@@ -43,8 +43,13 @@ export const GalleryScreen = observer(function GalleryScreen({ route }: ScreenPr
             <Text maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>{record.caption}</Text>
           )}
           <Text variant="secondary" color="textMuted" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
-            {formatDate(record.captured_at)} · {formatExactTime(record.captured_at)}
+            {time.text}
           </Text>
+          {time.note !== null && (
+            <Text variant="secondary" color="textMuted" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
+              {time.note}
+            </Text>
+          )}
           <Text variant="mono" color="textMuted" maxFontSizeMultiplier={MAX_FIXED_FONT_SCALE}>
             {describeLocation(record)}
           </Text>

@@ -1,4 +1,6 @@
 import type { PackDetail } from '@photo-proof/api';
+import { describeCaptureTime } from '@photo-proof/protocol/presentation';
+import type { CaptureRecord } from '@photo-proof/protocol/signing';
 import type { ReactNode } from 'react';
 import { formatDate, formatExactTime } from '../../ui/format-dates';
 import { formatCaptureCounts } from '../../ui/format-quantities';
@@ -8,16 +10,10 @@ import { TitleBlock, TitleBlockCell } from '../../ui/title-block';
 const MAX_HEADER_TITLE_LENGTH = 40;
 
 export function PackFacts({ detail }: { detail: PackDetail }): ReactNode {
-  const capturedAt = detail.captures[0]?.record.captured_at;
+  const [firstCapture] = detail.captures;
   return (
     <TitleBlock>
-      {capturedAt !== undefined && (
-        <TitleBlockCell
-          label="Captured"
-          value={formatDate(capturedAt)}
-          detail={formatExactTime(capturedAt)}
-        />
-      )}
+      {firstCapture && <CaptureTimeCell record={firstCapture.record} sealedAt={detail.sealed_at} />}
       <TitleBlockCell
         label="Sealed"
         value={formatDate(detail.sealed_at)}
@@ -30,5 +26,18 @@ export function PackFacts({ detail }: { detail: PackDetail }): ReactNode {
       )}
       {detail.note !== null && <TitleBlockCell isFullWidth label="Note" value={detail.note} />}
     </TitleBlock>
+  );
+}
+
+function CaptureTimeCell({ record, sealedAt }: { record: CaptureRecord; sealedAt: string }): ReactNode {
+  const { text, note } = describeCaptureTime(record, sealedAt);
+  if (note !== null) return <TitleBlockCell isFullWidth label="Captured" value={text} detail={note} />;
+  // The server confirms `captured_at`, so it has the format of the Sealed cell beside it.
+  return (
+    <TitleBlockCell
+      label="Captured"
+      value={formatDate(record.captured_at)}
+      detail={formatExactTime(record.captured_at)}
+    />
   );
 }
