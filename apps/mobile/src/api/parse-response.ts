@@ -1,4 +1,4 @@
-import { errorResponseSchema } from '@photo-proof/api';
+import { type ErrorCode, errorResponseSchema } from '@photo-proof/api';
 import * as z from 'zod';
 import { AppError } from '../errors/app-error';
 
@@ -19,7 +19,7 @@ export function parseResponse<Result>(response: RawResponse, schema: z.ZodType<R
     if (result.success) return result.data;
   } else {
     const refusal = errorResponseSchema.safeParse(json).data?.error;
-    if (refusal) throw new AppError(refusal.code, refusal.message, { httpStatus: status });
+    if (refusal) throw new AppError(refusal.code as ErrorCode, refusal.message, { httpStatus: status });
   }
   throw new AppError('network_error', `the response with status ${status} does not match its schema`);
 }

@@ -1,7 +1,7 @@
 import type { ErrorCode } from '@photo-proof/api';
 import { DiskFullError } from '../ports/files';
 
-type AppErrorCode =
+export type AppErrorCode =
   | ErrorCode
   | 'aborted'
   | 'capture_failed'
@@ -19,8 +19,11 @@ type AppErrorCode =
 
 const TRANSIENT_CODES: ReadonlySet<string> = new Set<AppErrorCode>([
   'aborted',
+  // The server has dropped its partial copy of the pack, which the next submission creates again.
+  'capture_not_found',
   'integrity_token_expired',
   'integrity_unavailable',
+  'invalid_challenge',
   'invalid_url_signature',
   'network_error',
   'pack_changed',
@@ -41,7 +44,7 @@ export class AppError extends Error {
   /** Whether the same operation may succeed later without a change to its input. */
   readonly isTransient: boolean;
 
-  constructor(code: string, message: string, options: { cause?: unknown; httpStatus?: number } = {}) {
+  constructor(code: AppErrorCode, message: string, options: { cause?: unknown; httpStatus?: number } = {}) {
     super(message, { cause: options.cause });
     this.code = code;
     this.isTransient = TRANSIENT_CODES.has(code) || (options.httpStatus ?? 0) >= 500;

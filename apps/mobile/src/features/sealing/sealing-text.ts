@@ -39,7 +39,10 @@ export function describeDelay(pack: UnsealedPack): string {
 }
 
 function describeFailure({ errorCode, errorCaptureIndex, captures }: UnsealedPack): string {
-  const reason = describeError(errorCode ?? 'unknown');
+  const reason = describeError(
+    errorCode ?? 'unknown',
+    `The server refused this pack (${errorCode}). Update the app.`,
+  );
   const position = captures.findIndex(({ index }) => index === errorCaptureIndex);
   const capture = captures[position];
   return capture
