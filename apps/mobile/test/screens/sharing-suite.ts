@@ -111,6 +111,19 @@ describe('collections', () => {
     expect(await response.text()).toContain('SHA256SUMS');
   });
 
+  test("erases the collection's shared PDF when one of its packs is deleted", async () => {
+    const { app, phone, user, packs } = await renderVault({ title: 'Roof' });
+    await createCollection(user, '12 Elm St', packs);
+    await pressControl('Collections');
+    await pressControl('12 Elm St');
+    await pressControl('Share PDF report');
+    const { path } = await waitUntil(() => phone.outputs.sharedFiles[0]);
+
+    await app.getPackDetail(packs[0].id).delete();
+
+    expect(phone.files.has(path)).toBe(false);
+  });
+
   test('keeps the packs of a deleted collection', async () => {
     const { user, packs } = await renderVault({ title: 'Roof' });
     await createCollection(user, '12 Elm St', packs);

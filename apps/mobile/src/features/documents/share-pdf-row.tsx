@@ -6,7 +6,7 @@ import { useServices, useUserServices } from '../../services-context';
 import { cleanText } from '../../text/clean-text';
 import { ActionRow } from '../../ui/action-row';
 import type { ShareSource } from '../links/share-source';
-import { getImageDirectory } from '../vault/image-paths';
+import { getReportDirectory } from '../vault/image-paths';
 import { loadDocumentUrl } from './load-document-url';
 
 /** In code points. At 4 bytes each, the file name stays under the limit of 255 bytes. */
@@ -19,8 +19,7 @@ export function SharePdfRow({ source }: { source: ShareSource }): ReactNode {
   const { user } = useUserServices();
 
   const sharePdf = useAction("Couldn't share the PDF", async () => {
-    // A pack's cache directory is erased with the pack.
-    const path: FilePath = `${getImageDirectory(user.id, source.id)}/${getFileName(source.name)}`;
+    const path: FilePath = `${getReportDirectory(user.id)}/${source.id}/${getFileName(source.name)}`;
     await files.download(await loadDocumentUrl(source, 'pdf_url'), path).catch((cause: unknown) => {
       throw cause instanceof DiskFullError
         ? cause

@@ -21,3 +21,8 @@ export function getThumbnailPath(userId: string, packId: string, index: number):
 export function getMapPath(userId: string, packId: string): FilePath {
   return `${getImageDirectory(userId, packId)}/map.png`;
 }
+
+/** Holds the PDFs that were downloaded for sharing, in one subdirectory for each pack or collection. */
+export function getReportDirectory(userId: string): FilePath {
+  return `${getUserDirectory('cache', userId)}/reports`;
+}

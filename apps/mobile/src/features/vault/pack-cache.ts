@@ -16,6 +16,7 @@ import {
   getCoverPath,
   getImageDirectory,
   getMapPath,
+  getReportDirectory,
   getThumbnailPath,
 } from './image-paths';
 
@@ -121,6 +122,7 @@ export class PackCache {
   async remove(packId: string): Promise<void> {
     const { ports, userId } = this.#context;
     this.#deletedIds.add(packId);
+    if (!this.#summaries.has(packId)) return;
     runInAction(() => this.#summaries.delete(packId));
     await this.#persist(this.#removeContent(packId));
     await this.#persist(deleteCachedPack(ports.database, userId, packId));
@@ -131,6 +133,8 @@ export class PackCache {
     runInAction(() => this.#details.delete(packId));
     await this.#images.delete(getCoverPath(userId, packId));
     await this.#images.delete(getImageDirectory(userId, packId));
+    // The pack may be in the PDF of any collection, including one that it has since left.
+    await ports.files.delete(getReportDirectory(userId));
     await savePackDetail(ports.database, packId, null);
   }
 
