@@ -37,6 +37,14 @@ async function createFailedPack(app, phone) {
   return waitForError(app, packId);
 }
 
+function refuseIntegrityTokens(phone) {
+  interceptCalls(phone, SEAL_REQUEST, async ({ args: [request] }, proceed) => {
+    const { integrity_token } = await request.clone().json();
+    if (integrity_token === null) return proceed();
+    return Response.json({ error: { code: 'integrity_token_expired', message: 'expired' } }, { status: 409 });
+  });
+}
+
 describe('a seal', () => {
   test('passes all five layers', async () => {
     const { app } = await createSignedInPhone();
@@ -222,6 +230,10 @@ describe('an upload', () => {
       'its URL has expired',
       () => ({ status: 403, body: '{"error":{"code":"url_expired","message":"expired"}}' }),
     ],
+    [
+      'the server has removed the unsealed pack',
+      () => ({ status: 404, body: '{"error":{"code":"capture_not_found","message":"not expected"}}' }),
+    ],
     ['a captive portal answers', () => ({ status: 200, body: '<html>Sign in</html>' })],
     [
       'it stalls',
@@ -254,21 +266,75 @@ describe('Play Integrity', () => {
     expect(getLayerStatus(await sealNewPack(app), 'device_attest')).toBe('pass');
   });
 
-  test.each([
-    ['transient_error', 6],
-    ['unavailable', 1],
-  ])('that stays %s is not retried after %i requests', async (integrity, expectedRequestCount) => {
+  test('that is unavailable on this phone is asked once', async () => {
     const { app, phone } = await createSignedInPhone();
-    accelerateTimers(phone);
-    phone.set({ integrity });
+    phone.set({ integrity: 'unavailable' });
     const requests = recordCalls(phone, 'integrity.requestToken');
 
     const detail = await sealNewPack(app);
 
-    expect([getLayerStatus(detail, 'device_attest'), requests.length]).toEqual([
-      'fail',
-      expectedRequestCount,
-    ]);
+    expect([getLayerStatus(detail, 'device_attest'), requests.length]).toEqual(['fail', 1]);
+  });
+});
+
+describe.each([
+  ['cannot be obtained', (phone) => phone.set({ integrity: 'transient_error' })],
+  ['is always refused as too old', refuseIntegrityTokens],
+])('a pack whose integrity token %s', (_name, injectFailure) => {
+  /** The pack's first attempt has failed, and no timer starts another. */
+  async function createDelayedPack() {
+    const { app, phone } = await createSignedInPhone();
+    pauseTimers();
+    injectFailure(phone);
+    const pack = await waitForError(app, await finishPack(app));
+
+    async function retryAfterDelays(delaysInSeconds) {
+      for (const delaySeconds of delaysInSeconds) {
+        phone.advanceTime(delaySeconds * 1000);
+        await app.sealingQueue.retry(pack.id);
+      }
+    }
+    return { app, phone, pack, retryAfterDelays };
+  }
+
+  test('stays pending after ten immediate retries', async () => {
+    const { app, pack, retryAfterDelays } = await createDelayedPack();
+
+    await retryAfterDelays(Array(10).fill(0));
+
+    expect(app.unsealedPacks.find(pack.id)?.state).toBe('pending');
+  });
+
+  test('stays pending after ten immediate retries on the next day', async () => {
+    const { app, pack, retryAfterDelays } = await createDelayedPack();
+
+    await retryAfterDelays([86_400, ...Array(10).fill(0)]);
+
+    expect(app.unsealedPacks.find(pack.id)?.state).toBe('pending');
+  });
+
+  test('stays pending after six immediate restarts', async () => {
+    const { phone, pack } = await createDelayedPack();
+
+    for (let count = 0; count < 6; count++) await (await restartApp(phone)).synchronize();
+
+    expect((await restartApp(phone)).unsealedPacks.find(pack.id)?.state).toBe('pending');
+  });
+
+  test('stays pending after four failures 31 seconds apart', async () => {
+    const { app, pack, retryAfterDelays } = await createDelayedPack();
+
+    await retryAfterDelays([31, 31, 31]);
+
+    expect(app.unsealedPacks.find(pack.id)?.state).toBe('pending');
+  });
+
+  test('is sealed without a token after five failures 31 seconds apart', async () => {
+    const { app, pack, retryAfterDelays } = await createDelayedPack();
+
+    await retryAfterDelays([31, 31, 31, 31, 0]);
+
+    expect(getLayerStatus(await waitForSeal(app, pack.id), 'device_attest')).toBe('fail');
   });
 });
 

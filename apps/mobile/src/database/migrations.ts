@@ -68,6 +68,7 @@ const MIGRATIONS = [
      is_link_acknowledged INTEGER NOT NULL,
      refusal_code TEXT
    );`,
+  'ALTER TABLE unsealed_packs ADD COLUMN integrity_failure_time_ms INTEGER;',
 ];
 
 export async function migrateDatabase(database: SqlDatabase): Promise<void> {

@@ -13,6 +13,8 @@ export interface SealingStatus {
   /** The row of a deleted pack remains until the server's partial copy has been deleted too. */
   isDeleted: boolean;
   integrityFailureCount: number;
+  /** The server's time at the last failure that was counted. */
+  integrityFailureTimeMs: number | null;
 }
 
 /** An earlier photo to take again. `ordinal` and `total` count across all packs of the job. */
@@ -52,6 +54,7 @@ interface PackRow {
   is_submitted: number;
   is_deleted: number;
   integrity_failure_count: number;
+  integrity_failure_time_ms: number | null;
 }
 
 /** In order of creation, whatever the phone's clock said. */
@@ -82,19 +85,19 @@ export async function saveSealingStatus(
   packId: string,
   status: SealingStatus,
 ): Promise<void> {
-  const { state, errorCode, errorCaptureIndex, isSubmitted, isDeleted, integrityFailureCount } = status;
   await database.query(
     `UPDATE unsealed_packs
      SET state = ?, error_code = ?, error_capture_index = ?, is_submitted = ?, is_deleted = ?,
-       integrity_failure_count = ?
+       integrity_failure_count = ?, integrity_failure_time_ms = ?
      WHERE id = ?`,
     [
-      state,
-      errorCode,
-      errorCaptureIndex,
-      Number(isSubmitted),
-      Number(isDeleted),
-      integrityFailureCount,
+      status.state,
+      status.errorCode,
+      status.errorCaptureIndex,
+      Number(status.isSubmitted),
+      Number(status.isDeleted),
+      status.integrityFailureCount,
+      status.integrityFailureTimeMs,
       packId,
     ],
   );
@@ -141,6 +144,7 @@ function toStoredPack(row: PackRow): StoredPack {
       isSubmitted: row.is_submitted === 1,
       isDeleted: row.is_deleted === 1,
       integrityFailureCount: row.integrity_failure_count,
+      integrityFailureTimeMs: row.integrity_failure_time_ms,
     },
   };
 }

@@ -1,18 +1,12 @@
 import type { PackDetail } from '@photo-proof/api';
-import { hashCanonicalJson, type Manifest } from '@photo-proof/protocol/signing';
+import type { Manifest } from '@photo-proof/protocol/signing';
 import { throwIfAborted } from '../../concurrency/abort-signals';
-import { withTimeout } from '../../concurrency/with-timeout';
 import { readSubmission, type SealingStatus, type UnsealedPackState } from '../../database/unsealed-packs';
 import { AppError, getErrorCode, hasErrorCode } from '../../errors/app-error';
-import type { Integrity } from '../../ports/integrity';
 import type { UserContext } from '../session/user-context';
+import { addIntegrityFailure, requestIntegrityToken } from './integrity-token';
 import type { UnsealedPack } from './unsealed-pack';
 import { uploadPack } from './upload-pack';
-
-/** Google allows a minute for the preparation of the token provider. */
-const INTEGRITY_TIMEOUT_MS = 75_000;
-/** A seal without a token fails device attestation permanently, so this many attempts fail first. */
-const MAX_INTEGRITY_FAILURE_COUNT = 5;
 
 export interface SealingProgress {
   step: 'waiting' | 'uploading' | 'attesting' | 'sealing' | 'sealed';
@@ -40,7 +34,7 @@ export async function sealPack(
   });
 
   onProgress({ step: 'attesting' });
-  const integrityToken = await requestIntegrityToken(ports.integrity, submission.manifest, pack.status);
+  const integrityToken = await requestIntegrityToken(context, submission.manifest, pack.status);
 
   throwIfAborted(signal);
   onProgress({ step: 'sealing' });
@@ -62,13 +56,17 @@ export function assertSealCoversPack(detail: PackDetail | null, pack: UnsealedPa
   }
 }
 
-export function getStatusAfterFailure(status: SealingStatus, error: unknown): Partial<SealingStatus> {
+export function getStatusAfterFailure(
+  status: SealingStatus,
+  error: unknown,
+  timeMs: number,
+): Partial<SealingStatus> {
   const isIntegrityFailure = hasErrorCode(error, 'integrity_unavailable', 'integrity_token_expired');
   return {
     state: getStateAfterFailure(error),
     errorCode: getErrorCode(error),
     errorCaptureIndex: error instanceof AppError ? error.captureIndex : null,
-    integrityFailureCount: status.integrityFailureCount + (isIntegrityFailure ? 1 : 0),
+    ...(isIntegrityFailure && addIntegrityFailure(status, timeMs)),
   };
 }
 
@@ -87,19 +85,4 @@ function assertSameDeviceKey(pack: UnsealedPack, { device_key_id }: Manifest): v
 function getStateAfterFailure(error: unknown): UnsealedPackState {
   if (hasErrorCode(error, 'pack_limit_reached')) return 'waiting_for_plan';
   return error instanceof AppError && !error.isTransient ? 'failed' : 'pending';
-}
-
-async function requestIntegrityToken(
-  integrity: Integrity,
-  manifest: Manifest,
-  { integrityFailureCount }: SealingStatus,
-): Promise<string | null> {
-  // Only a server that refuses every token as too old takes the count past the maximum.
-  if (integrityFailureCount > MAX_INTEGRITY_FAILURE_COUNT) return null;
-  try {
-    return await withTimeout(integrity.requestToken(hashCanonicalJson(manifest)), INTEGRITY_TIMEOUT_MS);
-  } catch (error) {
-    if (integrityFailureCount === MAX_INTEGRITY_FAILURE_COUNT) return null;
-    throw new AppError('integrity_unavailable', 'Play Integrity returned no token', { cause: error });
-  }
 }

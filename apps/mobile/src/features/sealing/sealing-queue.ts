@@ -144,7 +144,8 @@ export class SealingQueue {
       if (signal.aborted) return;
       reportError(this.#context.ports, 'seal', error);
       runInAction(() => this.#progressByPackId.delete(pack.id));
-      await unsealedPacks.recordStatus(pack, getStatusAfterFailure(pack.status, error));
+      const failureTimeMs = this.#context.serverClock.estimateTimeMs();
+      await unsealedPacks.recordStatus(pack, getStatusAfterFailure(pack.status, error, failureTimeMs));
       if (pack.state === 'waiting_for_plan') await account.refresh();
     } finally {
       stopWatchingSession();

@@ -117,6 +117,7 @@ export class UnsealedPackStore {
       errorCode: null,
       errorCaptureIndex: null,
       integrityFailureCount: 0,
+      integrityFailureTimeMs: null,
     });
     try {
       await saveSealingStatus(this.#context.ports.database, packId, pack.status);
