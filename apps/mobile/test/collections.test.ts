@@ -1,8 +1,10 @@
 import { finishPack, openCamera, sealNewPack, sealOpenPack, takePhotos, waitForSeal } from './support/packs';
 import { dropResponse, interceptCalls } from './support/port-calls';
 import { createSignedInPhone, restartApp } from './support/simulated-phone';
+import { expirePack } from './support/test-server';
 import { waitUntil } from './support/wait-until';
 
+const DAY_MS = 86_400_000;
 const NEW_COLLECTION = { id: null, name: 'Unit 4B' };
 
 /** The server's collections as `{ name: [title of each pack] }`, once the queue has finished. */
@@ -146,6 +148,18 @@ describe('Photograph again', () => {
     });
   }
 
+  function countGuideImages(phone) {
+    return [...phone.files.keys()].filter((path) => path.includes('/guides/')).length;
+  }
+
+  /** Seals a pack of one photo and opens Photograph again without starting a pack. Resolves to its id. */
+  async function downloadGuide(app, phone) {
+    const { id } = await sealNewPack(app);
+    await app.planRetake(id);
+    await waitUntil(() => countGuideImages(phone) === 1);
+    return id;
+  }
+
   test('references each guide that is not skipped, and nothing after the last', async () => {
     const { app } = await createSignedInPhone();
     const moveIn = await sealNewPack(app, { photoCount: 3 });
@@ -211,13 +225,62 @@ describe('Photograph again', () => {
   test('keeps its guide offline, after a restart with a cleared cache', async () => {
     const { app, phone } = await createSignedInPhone();
     const { packId } = await startRetake(app, (await sealNewPack(app)).id);
-    await waitUntil(() => [...phone.files.keys()].some((path) => path.includes('/guides/')));
+    await waitUntil(() => countGuideImages(phone) === 1);
     phone.set({ isOnline: false });
     phone.clearCache();
 
     const { guide } = (await restartApp(phone)).getCamera(packId).retake;
 
     expect(guide.uri).toMatch(/^data:image\/jpeg;base64,\/9j\//);
+  });
+
+  test('starts offline 29 days after it was opened, after a restart with a cleared cache', async () => {
+    const { app, phone } = await createSignedInPhone();
+    const earlierPackId = await downloadGuide(app, phone);
+    phone.set({ isOnline: false });
+    phone.advanceTime(29 * DAY_MS);
+    phone.clearCache();
+
+    const { camera } = await startRetake(await restartApp(phone), earlierPackId);
+
+    expect(camera.retake.guide.uri).toMatch(/^data:image\/jpeg;base64,\/9j\//);
+  });
+
+  test('erases its guides 31 days after it was opened', async () => {
+    const { app, phone } = await createSignedInPhone();
+    await downloadGuide(app, phone);
+    phone.set({ isOnline: false });
+    phone.advanceTime(31 * DAY_MS);
+
+    await (await restartApp(phone)).synchronize();
+
+    expect(countGuideImages(phone)).toBe(0);
+  });
+
+  test.each([
+    ['is deleted', (app, packId) => app.getPackDetail(packId).delete()],
+    ['expires', (_app, packId) => expirePack(packId)],
+  ])('erases its guides when the earlier pack %s', async (_name, removePack) => {
+    const { app, phone } = await createSignedInPhone();
+    const earlierPackId = await downloadGuide(app, phone);
+
+    await removePack(app, earlierPackId);
+    await app.synchronize();
+
+    expect(countGuideImages(phone)).toBe(0);
+  });
+
+  test('keeps the guides of a deleted pack until the pack that repeats it is sealed', async () => {
+    const { app, phone } = await createSignedInPhone();
+    const earlierPackId = await downloadGuide(app, phone);
+    const { packId } = await startRetake(app, earlierPackId, { photoCount: 1 });
+    await app.getPackDetail(earlierPackId).delete();
+    await app.synchronize();
+    const countBeforeSeal = countGuideImages(phone);
+
+    await sealOpenPack(app, packId);
+
+    expect([countBeforeSeal, countGuideImages(phone)]).toEqual([1, 0]);
   });
 
   test('starts offline from the cached thumbnails', async () => {

@@ -47,6 +47,23 @@ export async function savePackDetail(
   ]);
 }
 
+/** When the pack's photos were last requested as guides. Null if never, or if the pack is not cached. */
+export async function readGuideRequestTime(database: SqlConnection, packId: string): Promise<number | null> {
+  const [row] = await database.query<{ guide_request_time_ms: number | null }>(
+    'SELECT guide_request_time_ms FROM cached_packs WHERE id = ?',
+    [packId],
+  );
+  return row?.guide_request_time_ms ?? null;
+}
+
+export async function saveGuideRequestTime(
+  database: SqlConnection,
+  packId: string,
+  timeMs: number,
+): Promise<void> {
+  await database.query('UPDATE cached_packs SET guide_request_time_ms = ? WHERE id = ?', [timeMs, packId]);
+}
+
 export async function deleteCachedPack(
   database: SqlConnection,
   userId: string,

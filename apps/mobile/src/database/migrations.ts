@@ -69,6 +69,7 @@ const MIGRATIONS = [
      refusal_code TEXT
    );`,
   'ALTER TABLE unsealed_packs ADD COLUMN integrity_failure_time_ms INTEGER;',
+  'ALTER TABLE cached_packs ADD COLUMN guide_request_time_ms INTEGER;',
 ];
 
 export async function migrateDatabase(database: SqlDatabase): Promise<void> {

@@ -7,7 +7,7 @@ import type { CollectionOption, CollectionStore } from '../collections/collectio
 import type { UserContext } from '../session/user-context';
 import type { ImageCache } from '../vault/image-cache';
 import type { PackCache } from '../vault/pack-cache';
-import { getGuidePath, getGuideUri } from './guide-images';
+import { getGuidePath, getGuideUri, retainGuideImages } from './guide-images';
 
 /** On a weak signal the plan is made from the cache after this long. */
 const REFRESH_TIMEOUT_MS = 4000;
@@ -27,13 +27,11 @@ interface Stores {
 }
 
 /** Lists the photos of a sealed pack and of the packs that continue it, and starts to download them. */
-export async function planRetake(
-  { userId }: UserContext,
-  stores: Stores,
-  packId: string,
-): Promise<RetakePlan> {
+export async function planRetake(context: UserContext, stores: Stores, packId: string): Promise<RetakePlan> {
+  const { userId } = context;
   const { collections, images } = stores;
   const packs = await listVisitPacks(stores, packId);
+  await Promise.all(packs.map(({ id }) => retainGuideImages(context, images, id)));
   const photos = packs.flatMap(({ id, captures }) =>
     captures.filter(({ record }) => record.kind === 'photo').map((capture) => ({ ...capture, packId: id })),
   );
@@ -45,8 +43,8 @@ export async function planRetake(
     ordinal: position + 1,
     total: photos.length,
   }));
-  const [firstDownload] = photos.flatMap(({ record, preview_url }) =>
-    preview_url ? images.download(preview_url, getGuidePath(userId, record.sha256)) : [],
+  const [firstDownload] = photos.flatMap(({ packId, record, preview_url }) =>
+    preview_url ? images.download(preview_url, getGuidePath(userId, packId, record.index)) : [],
   );
 
   const [firstPack] = packs;

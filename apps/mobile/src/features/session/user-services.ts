@@ -2,7 +2,7 @@ import type { UserApi } from '../../api/user-api';
 import { subscribeToAbort } from '../../concurrency/abort-signals';
 import { readUserData, type User } from '../../database/users';
 import { CameraStore } from '../camera/camera-store';
-import { loadGuideImages } from '../camera/guide-images';
+import { loadGuideImages, watchGuideImages } from '../camera/guide-images';
 import { LocationTracker } from '../camera/location-tracker';
 import { planRetake, type RetakePlan } from '../camera/plan-retake';
 import { CollectionStore } from '../collections/collection-store';
@@ -47,13 +47,9 @@ export async function createUserServices(user: User, context: UserContext): Prom
   const collections = new CollectionStore(context, packCache, userData.collections);
   const unsealedPacks = new UnsealedPackStore(context, { deviceKey, collections, images });
   await Promise.all([packCache.load(), collections.load(), unsealedPacks.load()]);
-  await loadGuideImages(
-    context,
-    images,
-    unsealedPacks.packs.flatMap((pack) => pack.guides ?? []),
-  );
 
   const stores = { account, collections, deviceKey, images, locationTracker, packCache, unsealedPacks };
+  await loadGuideImages(context, stores);
   const sealingQueue = new SealingQueue(context, stores);
   const vault = new VaultStore(context, stores);
   const getCamera = memoizeByPackId(
@@ -79,6 +75,7 @@ export async function createUserServices(user: User, context: UserContext): Prom
     subscribeToAbort(signal, unsubscribe);
   }
   watchExpiryDates(context, packCache);
+  watchGuideImages(context, stores);
 
   return {
     user,
