@@ -1,4 +1,5 @@
 import { createFakePhone } from '@photo-proof/mobile-dev';
+import { MIGRATIONS } from '../src/database/migrations';
 import {
   finishPack,
   getLayerStatus,
@@ -18,7 +19,13 @@ import {
   recordCalls,
 } from './support/port-calls';
 import { createSignedInPhone, killApp, restartApp, startApp } from './support/simulated-phone';
-import { createExpiredAccessToken, createUser, endSessions, readMailedCode } from './support/test-server';
+import {
+  createExpiredAccessToken,
+  createUser,
+  deleteDeviceKeys,
+  endSessions,
+  readMailedCode,
+} from './support/test-server';
 import { waitUntil } from './support/wait-until';
 
 /** Until the phone has stored new tokens, the server sees its access token as one whose time has run out. */
@@ -236,6 +243,17 @@ describe('deleting the account', () => {
     expect(listStoredData(phone)).toEqual([]);
   });
 
+  test('also removes the keys that have been replaced', async () => {
+    const { app, phone, session, user } = await createSignedInPhone();
+    await sealNewPack(app);
+    await deleteDeviceKeys(user);
+    await app.synchronize();
+
+    await session.deleteAccount();
+
+    expect([...phone.state.keys.keys()]).toEqual([]);
+  });
+
   test('is completed by the next start after a kill', async () => {
     const { app, phone, session } = await createSignedInPhone();
     await openCamera(app, { photoCount: 1 });
@@ -308,6 +326,19 @@ describe('a lost device key', () => {
     expect([state, errorCode, listOriginalPaths(phone).length]).toEqual(['failed', 'device_key_replaced', 2]);
   });
 
+  test('lets an open pack be sealed with only the photos taken since', async () => {
+    const { app, phone } = await createSignedInPhone();
+    const { packId } = await openCamera(app, { photoCount: 1 });
+    phone.loseKeys();
+    const restartedApp = await restartApp(phone);
+    await restartedApp.synchronize();
+
+    await restartedApp.getCamera(packId).capturePhoto();
+    await restartedApp.getCamera(packId).discard(0);
+
+    expect(await sealOpenPack(restartedApp, packId)).toMatchObject({ verdict: 'verified', photo_count: 1 });
+  });
+
   test('leaves no unsigned photo of a restored backup for the new key to sign', async () => {
     const { app, phone } = await createSignedInPhone();
     const { packId } = await openCamera(app, { photoCount: 1 });
@@ -352,6 +383,112 @@ describe('a lost device key', () => {
   });
 });
 
+describe('a device key that the server has lost', () => {
+  async function reopenAndSeal(app, packId) {
+    await app.unsealedPacks.reopen(packId);
+    return sealOpenPack(app, packId);
+  }
+
+  test('is replaced by an attested key before the next pack', async () => {
+    const { app, user } = await createSignedInPhone();
+    const { fingerprint } = app.deviceKey;
+    await deleteDeviceKeys(user);
+
+    await app.synchronize();
+
+    expect(app.deviceKey.fingerprint).not.toBe(fingerprint);
+    expect((await sealNewPack(app)).verdict).toBe('verified');
+  });
+
+  test('is replaced by an attested key when the server refuses a pack', async () => {
+    const { app, user } = await createSignedInPhone();
+    const { fingerprint } = app.deviceKey;
+    await deleteDeviceKeys(user);
+
+    await waitForError(app, await finishPack(app));
+
+    expect(app.deviceKey.fingerprint).not.toBe(fingerprint);
+    expect((await sealNewPack(app)).verdict).toBe('verified');
+  });
+
+  test('is replaced later if the Keystore cannot attest at first', async () => {
+    const { app, phone, user } = await createSignedInPhone();
+    await deleteDeviceKeys(user);
+    phone.set({ keyAttestation: 'transient_error' });
+    await waitForError(app, await finishPack(app));
+
+    phone.set({ keyAttestation: 'working' });
+    await app.synchronize();
+
+    expect((await sealNewPack(app)).verdict).toBe('verified');
+  });
+
+  test('fails its pack and keeps the originals', async () => {
+    const { app, phone, user } = await createSignedInPhone();
+    await deleteDeviceKeys(user);
+
+    const { state, errorCode } = await waitForError(app, await finishPack(app));
+
+    expect([state, errorCode, listOriginalPaths(phone).length]).toEqual([
+      'failed',
+      'device_key_not_found',
+      1,
+    ]);
+  });
+
+  test('seals its failed pack after a restart and Reopen, with only device_attest failing', async () => {
+    const { app, phone, user } = await createSignedInPhone();
+    await deleteDeviceKeys(user);
+    const { id } = await waitForError(app, await finishPack(app));
+
+    const { layer_results } = await reopenAndSeal(await restartApp(phone), id);
+
+    expect(layer_results.filter(({ status }) => status !== 'pass')).toMatchObject([
+      { layer: 'device_attest', status: 'fail' },
+    ]);
+  });
+
+  test('signs the remaining photos of a pack that is open during the replacement', async () => {
+    const { app, user } = await createSignedInPhone();
+    const { packId, camera } = await openCamera(app, { photoCount: 1 });
+    await deleteDeviceKeys(user);
+    await app.synchronize();
+
+    await camera.capturePhoto();
+    await camera.finish();
+    await waitForError(app, packId);
+
+    expect((await reopenAndSeal(app, packId)).photo_count).toBe(2);
+  });
+
+  test('signs a photo that is being taken during the replacement', async () => {
+    const { app, phone, user } = await createSignedInPhone();
+    const { camera } = await openCamera(app);
+    const photos = blockCalls(phone, 'camera.takePhoto');
+    const stored = camera.capturePhoto();
+
+    await deleteDeviceKeys(user);
+    await app.deviceKey.synchronize();
+    photos.release();
+    await stored;
+
+    expect(camera.items.map(({ status }) => status)).toEqual(['saved']);
+  });
+
+  test('fails its pack as unsealable if the phone has lost it too', async () => {
+    const { app, phone, user } = await createSignedInPhone();
+    phone.set({ isOnline: false });
+    const pack = await waitForError(app, await finishPack(app));
+    await deleteDeviceKeys(user);
+    phone.loseKeys();
+
+    phone.set({ isOnline: true });
+    await app.synchronize();
+
+    expect([pack.state, pack.errorCode]).toEqual(['failed', 'device_key_replaced']);
+  });
+});
+
 describe('the biometric layer', () => {
   test.each(['decline', 'lockout', 'not_enrolled'])('is absent on %s', async (biometric) => {
     const { app, phone } = await createSignedInPhone();
@@ -368,6 +505,19 @@ describe('the biometric layer', () => {
 
     expect(getLayerStatus(await sealNewPack(app), 'biometric')).toBe('pass');
   });
+});
+
+test('the device key survives the migration from the first schema', async () => {
+  const phone = await createFakePhone();
+  phone.set({ isOnline: false });
+  phone.sqlite.executeScript(`${MIGRATIONS[0]}
+    PRAGMA user_version = 1;
+    INSERT INTO users (id, email, status, device_key_id, device_public_key)
+    VALUES ('user-1', 'user@example.com', 'signed_in', 'key-1', 'AAAA');`);
+
+  const app = await restartApp(phone);
+
+  expect(app.deviceKey.currentKey).toEqual({ id: 'key-1', publicKeySpki: 'AAAA', generation: 0 });
 });
 
 test('the app refuses to start on the database of a newer release', async () => {

@@ -20,7 +20,7 @@ export interface StoredCapture {
   index: number;
   kind: CaptureKind;
   shutter: ShutterFields;
-  /** The key that was registered at the shutter press. No other key may sign the capture. */
+  /** The key that was selected at the shutter press. No other key may sign the capture. */
   deviceKeyId: string | null;
   caption: string | null;
   /** Null until the file is durable, hashed and signed. */

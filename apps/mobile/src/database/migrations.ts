@@ -4,7 +4,7 @@ import type { SqlDatabase } from '../ports/sql-database';
  * Append only: `PRAGMA user_version` counts the migrations that a phone has applied. Cached responses are
  * read without validation, so a release that changes their schema clears them in a migration.
  */
-const MIGRATIONS = [
+export const MIGRATIONS = [
   `CREATE TABLE users (
      id TEXT PRIMARY KEY,
      email TEXT NOT NULL,
@@ -70,6 +70,18 @@ const MIGRATIONS = [
    );`,
   'ALTER TABLE unsealed_packs ADD COLUMN integrity_failure_time_ms INTEGER;',
   'ALTER TABLE cached_packs ADD COLUMN guide_request_time_ms INTEGER;',
+  `CREATE TABLE device_keys (
+     id TEXT PRIMARY KEY,
+     user_id TEXT NOT NULL REFERENCES users ON DELETE CASCADE,
+     public_key_spki TEXT NOT NULL,
+     generation INTEGER NOT NULL
+   );
+
+   INSERT INTO device_keys (id, user_id, public_key_spki, generation)
+   SELECT device_key_id, id, device_public_key, 0 FROM users WHERE device_key_id IS NOT NULL;
+
+   ALTER TABLE users DROP COLUMN device_key_id;
+   ALTER TABLE users DROP COLUMN device_public_key;`,
 ];
 
 export async function migrateDatabase(database: SqlDatabase): Promise<void> {

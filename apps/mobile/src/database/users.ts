@@ -9,22 +9,14 @@ export interface User {
 /** A 'deleted' row remains until the account's files and keys have been removed. */
 type UserStatus = 'signed_in' | 'signed_out' | 'deleted';
 
-export interface RegisteredKey {
-  id: string;
-  publicKeySpki: string;
-}
-
 export interface UserData {
   capturerName: string | null;
-  deviceKey: RegisteredKey | null;
   account: Account | null;
   collections: CollectionSummary[];
 }
 
 interface UserDataRow {
   capturer_name: string | null;
-  device_key_id: string | null;
-  device_public_key: string;
   account_json: string | null;
   collections_json: string;
 }
@@ -63,7 +55,6 @@ export async function readUserData(database: SqlConnection, userId: string): Pro
   if (!row) throw new Error(`user ${userId} has no row`);
   return {
     capturerName: row.capturer_name,
-    deviceKey: row.device_key_id ? { id: row.device_key_id, publicKeySpki: row.device_public_key } : null,
     account: JSON.parse(row.account_json ?? 'null') as Account | null,
     collections: JSON.parse(row.collections_json) as CollectionSummary[],
   };
@@ -75,18 +66,6 @@ export async function saveCapturerName(
   name: string | null,
 ): Promise<void> {
   await database.query('UPDATE users SET capturer_name = ? WHERE id = ?', [name, userId]);
-}
-
-export async function saveDeviceKey(
-  database: SqlConnection,
-  userId: string,
-  key: RegisteredKey,
-): Promise<void> {
-  await database.query('UPDATE users SET device_key_id = ?, device_public_key = ? WHERE id = ?', [
-    key.id,
-    key.publicKeySpki,
-    userId,
-  ]);
 }
 
 export async function saveAccount(database: SqlConnection, account: Account): Promise<void> {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { finishPack, listOriginalPaths, openCamera } from '../support/packs';
 import { blockCalls, failCall, interceptNextCall } from '../support/port-calls';
 import { createSignedInPhone, startApp } from '../support/simulated-phone';
-import { createSealedPack, createUser } from '../support/test-server';
+import { createSealedPack, createUser, deleteDeviceKeys } from '../support/test-server';
 import { waitUntil } from '../support/wait-until';
 import { renderApp, renderSignedInApp } from './support/render-app';
 import {
@@ -240,6 +240,17 @@ describe('Sealing', () => {
 
     expect(await screen.findByText(/^Your plan has no packs left/)).toBeVisible();
     expect(screen.getByRole('button', { name: 'Upgrade' })).toBeVisible();
+  });
+
+  test('says how to seal a pack whose key the server has lost', async () => {
+    const { app, user } = await renderSignedInApp();
+    await deleteDeviceKeys(user);
+    await finishPack(app);
+
+    await pressControl('Failed');
+
+    expect(await screen.findByText(/^The server has lost .* Reopen the pack and tap Done/)).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Save a copy' })).toBeVisible();
   });
 
   test('names the capture that keeps a pack from being sealed', async () => {

@@ -51,6 +51,11 @@ export function endSessions(user) {
   return callControl('endSessions', user.id);
 }
 
+/** As after a restore of the server from a backup that is older than the keys of `user`. */
+export function deleteDeviceKeys(user) {
+  return callControl('deleteDeviceKeys', user.id);
+}
+
 export function createExpiredAccessToken(accessToken) {
   return callControl('createExpiredAccessToken', accessToken);
 }

@@ -203,7 +203,7 @@ export class CameraStore {
         ...locationTracker.readFields(),
         reference_sha256: referenceSha256,
       },
-      deviceKeyId: deviceKey.registeredKey?.id ?? null,
+      deviceKeyId: deviceKey.selectKey(this.pack.deviceKeyId)?.id ?? null,
     });
   }
 
@@ -212,7 +212,8 @@ export class CameraStore {
     await this.#writer.waitUntilIdle();
     await this.#writer.completeCaptures();
     if (this.pack.captures.length === 0) return false;
-    await finishPack(this.#context, this.pack, await deviceKey.getSigner(), account.capturerName);
+    const signer = await deviceKey.getSigner(this.pack.deviceKeyId);
+    await finishPack(this.#context, this.pack, signer, account.capturerName);
     return true;
   }
 

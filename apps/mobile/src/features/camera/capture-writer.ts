@@ -111,7 +111,7 @@ export class CaptureWriter {
     const { index, shutter } = capture;
     await this.#enforceLimits(capture, file);
     void this.#createThumbnail(capture);
-    const signer = await this.#stores.deviceKey.getSigner();
+    const signer = await this.#stores.deviceKey.getSigner(capture.deviceKeyId);
     await this.#enforceDeviceKey(capture, signer.id);
     const message = encodeCaptureMessage(this.#pack.id, { ...shutter, index, sha256: file.sha256 });
     const signedFile = { ...file, device_sig: await signer.sign(message) };
@@ -132,7 +132,7 @@ export class CaptureWriter {
 
   /** Data that outlived its key may come from another phone or an edited backup, so a new key never signs it. */
   async #enforceDeviceKey(capture: StoredCapture, deviceKeyId: string): Promise<void> {
-    if (capture.deviceKeyId === deviceKeyId) return;
+    if (this.#stores.deviceKey.isSameKey(deviceKeyId, capture.deviceKeyId)) return;
     await this.#removeFailedCapture(capture);
     throw new AppError(
       'capture_failed',

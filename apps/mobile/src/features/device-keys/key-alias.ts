@@ -1,4 +1,5 @@
-/** Each account has its own two keys on a phone. */
-export function getKeyAlias(key: 'device' | 'biometric', userId: string): string {
-  return `${key}-key-${userId}`;
+/** Each account has its own two keys on a phone. A new `generation` leaves the previous keys intact. */
+export function getKeyAlias(key: 'device' | 'biometric', userId: string, generation: number): string {
+  const alias = `${key}-key-${userId}`;
+  return generation === 0 ? alias : `${alias}-${generation}`;
 }

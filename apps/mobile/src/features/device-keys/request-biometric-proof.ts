@@ -1,4 +1,5 @@
 import { type BiometricProof, decodeBase64, getBiometricChallenge } from '@photo-proof/protocol/signing';
+import type { RegisteredKey } from '../../database/device-keys';
 import { reportError } from '../../errors/report-error';
 import type { AttestedKey, BiometricPromptText } from '../../ports/key-store';
 import type { UserContext } from '../session/user-context';
@@ -13,14 +14,14 @@ const PROMPT_TEXT: BiometricPromptText = {
 /** Shows the biometric prompt. Null if the user declines or the phone cannot: neither stops a seal. */
 export async function requestBiometricProof(
   { ports, userId }: UserContext,
-  devicePublicKeySpki: string,
+  deviceKey: RegisteredKey,
   message: Uint8Array,
 ): Promise<BiometricProof | null> {
   const { keyStore } = ports;
-  const alias = getKeyAlias('biometric', userId);
+  const alias = getKeyAlias('biometric', userId, deviceKey.generation);
 
   function generateKey(): Promise<AttestedKey | null> {
-    return keyStore.generateBiometricKey(alias, decodeBase64(getBiometricChallenge(devicePublicKeySpki)));
+    return keyStore.generateBiometricKey(alias, decodeBase64(getBiometricChallenge(deviceKey.publicKeySpki)));
   }
 
   try {

@@ -37,11 +37,7 @@ export async function finishPack(
     device_model: cleanText(settings.deviceModel, MAX_DEVICE_MODEL_LENGTH),
     app_version: settings.appVersion,
   };
-  const biometric = await requestBiometricProof(
-    context,
-    signer.publicKeySpki,
-    encodeCanonicalJson(confirmedManifest),
-  );
+  const biometric = await requestBiometricProof(context, signer, encodeCanonicalJson(confirmedManifest));
   const manifest = { ...confirmedManifest, biometric_ok: biometric !== null };
   const deviceSignature = await signer.sign(encodeCanonicalJson(manifest));
   await saveSubmission(database, { manifest, captures, device_sig: deviceSignature, biometric });

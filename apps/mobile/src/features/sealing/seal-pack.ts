@@ -3,6 +3,7 @@ import type { Manifest } from '@photo-proof/protocol/signing';
 import { throwIfAborted } from '../../concurrency/abort-signals';
 import { readSubmission, type SealingStatus, type UnsealedPackState } from '../../database/unsealed-packs';
 import { AppError, getErrorCode, hasErrorCode } from '../../errors/app-error';
+import type { DeviceKeyStore } from '../device-keys/device-key-store';
 import type { UserContext } from '../session/user-context';
 import { addIntegrityFailure, requestIntegrityToken } from './integrity-token';
 import type { UnsealedPack } from './unsealed-pack';
@@ -17,21 +18,30 @@ export interface SealingProgress {
 /** One attempt to take a pending pack to its seal. Every step may be repeated. */
 export async function sealPack(
   context: UserContext,
+  deviceKey: DeviceKeyStore,
   pack: UnsealedPack,
   signal: AbortSignal,
   onProgress: (changes: Partial<SealingProgress>) => void,
 ): Promise<void> {
   const { api, ports } = context;
   const submission = await readSubmission(ports.database, pack.id);
-  assertSameDeviceKey(pack, submission.manifest);
+  assertSameDeviceKey(deviceKey, pack, submission.manifest);
 
   onProgress({ step: 'uploading' });
-  await uploadPack(context, {
-    pack,
-    submission,
-    signal,
-    onProgress: (sentBytes) => onProgress({ sentBytes }),
-  });
+  try {
+    await uploadPack(context, {
+      pack,
+      submission,
+      signal,
+      onProgress: (sentBytes) => onProgress({ sentBytes }),
+    });
+  } catch (error) {
+    // The pack still fails: its manifest names the lost id, and signing another takes Reopen and Done.
+    if (hasErrorCode(error, 'device_key_not_found')) {
+      await deviceKey.restoreRegistration(submission.manifest.device_key_id);
+    }
+    throw error;
+  }
 
   onProgress({ step: 'attesting' });
   const integrityToken = await requestIntegrityToken(context, submission.manifest, pack.status);
@@ -71,8 +81,12 @@ export function getStatusAfterFailure(
 }
 
 /** A capture is never signed again, so one that a lost key signed cannot be sealed with the new key. */
-function assertSameDeviceKey(pack: UnsealedPack, { device_key_id }: Manifest): void {
-  const capture = pack.captures.find(({ deviceKeyId }) => deviceKeyId !== device_key_id);
+function assertSameDeviceKey(
+  deviceKey: DeviceKeyStore,
+  pack: UnsealedPack,
+  { device_key_id }: Manifest,
+): void {
+  const capture = pack.captures.find(({ deviceKeyId }) => !deviceKey.isSameKey(device_key_id, deviceKeyId));
   if (!capture) return;
   const error = new AppError(
     'device_key_replaced',

@@ -4,6 +4,7 @@ import { coalesceCalls } from '../../concurrency/coalesce-calls';
 import { AppError, ignoreErrorCode } from '../../errors/app-error';
 import { reportError } from '../../errors/report-error';
 import type { CollectionStore } from '../collections/collection-store';
+import type { DeviceKeyStore } from '../device-keys/device-key-store';
 import type { AccountStore } from '../session/account-store';
 import type { UserContext } from '../session/user-context';
 import type { PackCache } from '../vault/pack-cache';
@@ -18,6 +19,7 @@ const MAX_RETRY_DELAY_MS = 120_000;
 interface Stores {
   account: AccountStore;
   collections: CollectionStore;
+  deviceKey: DeviceKeyStore;
   packCache: PackCache;
   unsealedPacks: UnsealedPackStore;
 }
@@ -127,7 +129,7 @@ export class SealingQueue {
   }
 
   async #attemptSeal(pack: UnsealedPack): Promise<void> {
-    const { account, unsealedPacks } = this.#stores;
+    const { account, deviceKey, unsealedPacks } = this.#stores;
     const abortController = new AbortController();
     const { signal } = abortController;
     const stopWatchingSession = subscribeToAbort(this.#context.signal, () => abortController.abort());
@@ -138,7 +140,9 @@ export class SealingQueue {
     try {
       if (signal.aborted) return;
       if (!pack.status.isSubmitted) await this.#beginSubmission(pack);
-      await sealPack(this.#context, pack, signal, (changes) => this.#changeProgress(pack, changes));
+      await sealPack(this.#context, deviceKey, pack, signal, (changes) =>
+        this.#changeProgress(pack, changes),
+      );
       await this.#moveToVault(pack);
     } catch (error) {
       if (signal.aborted) return;

@@ -43,6 +43,9 @@ function describeFailure({ errorCode, errorCaptureIndex, captures }: UnsealedPac
     errorCode ?? 'unknown',
     `The server refused this pack (${errorCode}). Update the app.`,
   );
+  if (errorCode === 'device_key_not_found') {
+    return `${reason} Reopen the pack and tap Done to seal it anyway. Its report will show that the captures are unchanged, but won't confirm the phone as genuine.`;
+  }
   const position = captures.findIndex(({ index }) => index === errorCaptureIndex);
   const capture = captures[position];
   return capture

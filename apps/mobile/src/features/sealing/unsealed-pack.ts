@@ -60,6 +60,11 @@ export class UnsealedPack {
     return this.status.errorCaptureIndex;
   }
 
+  /** The key of the last capture, which should also sign the next capture and the manifest. */
+  get deviceKeyId(): string | null {
+    return this.captures.at(-1)?.deviceKeyId ?? null;
+  }
+
   get photoCount(): number {
     return this.captures.filter((capture) => capture.kind === 'photo').length;
   }

@@ -1,5 +1,6 @@
 import type { UserApi } from '../../api/user-api';
 import { subscribeToAbort } from '../../concurrency/abort-signals';
+import { listDeviceKeys } from '../../database/device-keys';
 import { readUserData, type User } from '../../database/users';
 import { CameraStore } from '../camera/camera-store';
 import { loadGuideImages, watchGuideImages } from '../camera/guide-images';
@@ -40,7 +41,7 @@ export async function createUserServices(user: User, context: UserContext): Prom
   const { ports, api, serverClock, signal } = context;
   const userData = await readUserData(ports.database, user.id);
   const account = new AccountStore(context, userData);
-  const deviceKey = new DeviceKeyStore(context, userData.deviceKey);
+  const deviceKey = new DeviceKeyStore(context, await listDeviceKeys(ports.database, user.id));
   const locationTracker = new LocationTracker(ports);
   const images = new ImageCache(context);
   const packCache = new PackCache(context, images);
@@ -60,7 +61,7 @@ export async function createUserServices(user: User, context: UserContext): Prom
     await Promise.all([
       sealingQueue.resume(),
       serverClock.sync(),
-      deviceKey.prepare(),
+      deviceKey.synchronize(),
       account.refresh(),
       collections.refresh(),
       vault.refresh().then(() => fetchExpiringPacks(context, packCache)),

@@ -61,6 +61,10 @@ export function createControls(server) {
       await database.deleteFrom('sessions').where('user_id', '=', userId).execute();
     },
 
+    async deleteDeviceKeys(userId) {
+      await database.deleteFrom('device_keys').where('user_id', '=', userId).execute();
+    },
+
     createExpiredAccessToken(accessToken) {
       const { sub, sid } = JSON.parse(Buffer.from(accessToken.split('.')[1], 'base64url').toString());
       const clock = { now: () => new Date(Date.now() - HOUR_MS) };
