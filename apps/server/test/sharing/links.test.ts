@@ -194,6 +194,15 @@ describe('selective links', () => {
     expect((await fetchUrl(link.verify_url)).status).toBe(200);
   });
 
+  test("a labelled link never becomes the pack's own link", async () => {
+    const { user, pack } = await createOwnedPack();
+    await createLink(user, pack, { label: 'Tenant', capture_indexes: null });
+
+    await user.request('DELETE', `/links/${pack.slug}`);
+
+    expect((await user.request('GET', `/packs/${pack.id}`)).body.verify_url).toBeNull();
+  });
+
   test.each([[[]], [[7]], [undefined]])('rejects capture_indexes %j by name', async (capture_indexes) => {
     const { user, pack } = await createOwnedPack();
 
