@@ -2,7 +2,8 @@ import type { Mime, Profile, Verdict, Warning } from '@photo-proof/protocol';
 import type { Generated, GeneratedAlways, JSONColumnType } from 'kysely';
 
 export type PackState = 'pending' | 'sealed' | 'expired' | 'deleted';
-export type TrustEntryKind = 'server_key' | 'attestation_root' | 'timestamp_root' | 'signing_certificate';
+export type TrustEntryKind =
+  'server_key' | 'attestation_root' | 'timestamp_root' | 'signing_certificate' | 'package_name';
 
 export interface PacksTable {
   id: string;
@@ -25,7 +26,7 @@ export interface PacksTable {
   collection_id: string | null;
   /** The normalized collection name, copied here so that one index serves a search. */
   collection_search_text: Generated<string>;
-  /** The slug of the link that the seal created, so that a repeated seal gives the same answer. */
+  /** The slug of the link that the seal created, so that a repeated seal gives the same response. */
   first_slug: string | null;
   verdict: Verdict | null;
   warnings: JSONColumnType<Warning[] | null, string | null | undefined, string | null>;

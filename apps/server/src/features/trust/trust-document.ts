@@ -11,12 +11,41 @@ import { StartupError } from '../../startup-error';
 
 export type TrustDependencies = Pick<Dependencies, 'database' | 'settings' | 'developmentRootFingerprints'>;
 
+/** The trust document names one package, so another name would fail the attestation of every earlier pack. */
+async function recordPackageName({ database, settings, clock }: Dependencies): Promise<void> {
+  const packageName = settings.ANDROID_PACKAGE_NAME;
+  const sealedPacks = database.selectFrom('packs').select('id').where('sealed_at', 'is not', null);
+  await database
+    .deleteFrom('trust_entries')
+    .where('kind', '=', 'package_name')
+    .where(({ not, exists }) => not(exists(sealedPacks)))
+    .execute();
+
+  const earlierEntry = await database
+    .selectFrom('trust_entries')
+    .select('fingerprint as name')
+    .where('kind', '=', 'package_name')
+    .executeTakeFirst();
+  if (earlierEntry && earlierEntry.name !== packageName) {
+    throw new StartupError(
+      `ANDROID_PACKAGE_NAME is ${packageName}, but this database has packs that were sealed for ${earlierEntry.name}.\n` +
+        'Set it back, or use another database for another app.',
+    );
+  }
+  await database
+    .insertInto('trust_entries')
+    .values({ kind: 'package_name', fingerprint: packageName, listed_at: clock.now() })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+}
+
 /**
  * Adds this process's key, roots and signing certificates to the trust document. Entries are never removed,
  * so changing a setting cannot invalidate an earlier pack.
  */
 export async function publishTrustEntries(dependencies: Dependencies): Promise<void> {
   const { database, settings, sealKey, clock } = dependencies;
+  await recordPackageName(dependencies);
   const attestationRoots = [
     ...GOOGLE_ATTESTATION_ROOT_FINGERPRINTS,
     ...settings.EXTRA_ATTESTATION_ROOT_FINGERPRINTS,
