@@ -30,7 +30,7 @@ async function shareMixedCollection(text) {
   return (await createSharedCollection(user, [before, after], text)).verifyUrl;
 }
 
-async function unfoldDetails(page) {
+async function expandDetails(page) {
   await page.getByText('What this does').first().click();
   await page.getByText('Every check').last().click();
   await page.getByText('Vouched by').first().waitFor();
@@ -41,7 +41,7 @@ describe('accessibility', () => {
     'axe reports nothing on a report or its viewer in the %s theme',
     async (colorScheme) => {
       const page = await openReport(await shareMixedCollection('Move-in'), { colorScheme });
-      await unfoldDetails(page);
+      await expandDetails(page);
 
       expect(await findAxeViolations(page)).toEqual([]);
       await page.getByRole('button', { name: 'Open Photo 1' }).first().click();
@@ -59,20 +59,28 @@ describe('accessibility', () => {
     const page = await openReport(await shareMixedCollection('W'.repeat(80)), {
       viewport: { width: 320, height: 568 },
     });
-    await unfoldDetails(page);
+    await expandDetails(page);
 
     expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(320);
   });
 
-  test('prints in dark ink, with its address and without its controls', async () => {
+  test('prints its address and no controls', async () => {
     const pack = await createSealedPack(await createUser(server));
-    const page = await openReport(pack.verifyUrl, { colorScheme: 'dark' });
+    const page = await openReport(pack.verifyUrl);
 
     await page.emulateMedia({ media: 'print' });
 
     const text = await page.getByRole('main').innerText();
     expect(text).toContain(pack.verifyUrl);
     expect(text).not.toContain('Choose a file');
+  });
+
+  test('prints dark text in the dark theme', async () => {
+    const pack = await createSealedPack(await createUser(server));
+    const page = await openReport(pack.verifyUrl, { colorScheme: 'dark' });
+
+    await page.emulateMedia({ media: 'print' });
+
     expect(await page.locator('h1').evaluate((heading) => getComputedStyle(heading).color)).toBe(
       'rgb(12, 34, 56)',
     );
@@ -123,11 +131,21 @@ describe('a visit', () => {
     return { page, urls };
   }
 
-  test('has no third-party request, cookie or policy violation', async () => {
-    const { page, urls } = await recordVisit();
+  test('makes no third-party request', async () => {
+    const { urls } = await recordVisit();
 
     expect([...new Set(urls.map((url) => new URL(url).origin))]).toEqual([server.url]);
+  });
+
+  test('sets no cookie', async () => {
+    const { page } = await recordVisit();
+
     expect(await page.context().cookies()).toEqual([]);
+  });
+
+  test('has no Content-Security-Policy violation', async () => {
+    const { page } = await recordVisit();
+
     expect(await page.evaluate(() => window.violations)).toEqual([]);
   });
 

@@ -236,7 +236,7 @@ describe('what could not be checked', () => {
         Object.assign(SubtleCrypto.prototype, { generateKey: rejectCall, importKey: rejectCall });
       },
     ],
-  ])('blames the browser when it lacks %s', async (_feature, removeFeature) => {
+  ])('reports an unsupported browser when it lacks %s', async (_feature, removeFeature) => {
     const pack = await sealTwoPhotos();
     const page = await createPage();
     await page.addInitScript(removeFeature);

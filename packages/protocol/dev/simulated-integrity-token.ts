@@ -12,7 +12,7 @@ export interface SimulatedIntegrityOptions {
   deviceRecognitionVerdict?: string[];
 }
 
-/** Stands in for a Play Integrity token. It carries its verdict in the clear, where Google's is encrypted. */
+/** A fake Play Integrity token. It carries its verdict in the clear, where Google's is encrypted. */
 export function createSimulatedIntegrityToken({
   requestHash,
   issuedAt = new Date(),

@@ -9,7 +9,7 @@ import {
   describeTrustBasis,
   findCapturePairs,
   formatLocalTime,
-  getCheckVoucher,
+  getCheckAuthority,
 } from '../src/presentation';
 import { readPackDirectory } from './support/fixture-pack';
 import { verifySimulatedPack } from './support/reports';
@@ -70,7 +70,7 @@ test('describes the device', () => {
 });
 
 test('attributes the integrity verdict to Google through the server', () => {
-  expect(getCheckVoucher('device_attest', 'integrity.device')).toBe(
+  expect(getCheckAuthority('device_attest', 'integrity.device')).toBe(
     'Google Play, as reported by Photo Proof',
   );
 });

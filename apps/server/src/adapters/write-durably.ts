@@ -29,6 +29,6 @@ export async function writeDurably(handle: FileHandle, body: Readable): Promise<
     earlySync.catch((error: Error) => file.destroy(error));
   });
   await completion;
-  // Linux reports a write error to only one sync call, so the final one does not speak for this one.
+  // Linux reports a write error to only one sync call, so the final fsync would not report this call's error.
   await earlySync;
 }

@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 const diskSettingsSchema = z.object({
   STORAGE: z.literal('disk').optional(),
-  /** No default: evidence must not land in a directory that the next deployment replaces. */
+  /** No default: evidence must not be stored in a directory that the next deployment replaces. */
   STORAGE_DIRECTORY: z.string(),
 });
 

@@ -14,7 +14,7 @@ import {
   describeUnsealedDetails,
   formatLocalTime,
   getCaptureLabel,
-  getCheckVoucher,
+  getCheckAuthority,
   getSignedCaptureStatus,
   LAYER_STATUS_TITLES,
   LAYER_TEXT,
@@ -91,9 +91,9 @@ function formatCapture(capture: CaptureResult, { pack, report }: VerifiedPack): 
 function formatLayer({ layer, status, detail, checks }: LayerReport, { isVerbose }: TextOptions): string[] {
   const passedCount = checks.filter((check) => check.status === 'pass').length;
   const listedChecks = checks.filter((check) => isVerbose || check.status === 'fail');
-  const tally = passedCount > 0 ? ` (${passedCount} of ${checks.length} checks passed)` : '';
+  const passedCountText = passedCount > 0 ? ` (${passedCount} of ${checks.length} checks passed)` : '';
   return [
-    `${formatStatus(status)}${LAYER_TEXT[layer].title}${tally}`,
+    `${formatStatus(status)}${LAYER_TEXT[layer].title}${passedCountText}`,
     ...indentLines(
       [detail, ...listedChecks.flatMap((check) => formatCheck(layer, check))],
       STATUS_COLUMN_WIDTH,
@@ -106,7 +106,7 @@ function formatCheck(layer: LayerName, { id, status, detail, expected, actual }:
     Check: id,
     Expected: expected,
     Actual: actual,
-    'Vouched for by': getCheckVoucher(layer, id),
+    'Vouched for by': getCheckAuthority(layer, id),
   });
   return [`${formatStatus(status)}${detail}`, ...indentLines(fields, STATUS_COLUMN_WIDTH)];
 }

@@ -16,7 +16,7 @@ export function readBody(
   }
 }
 
-/** Allocates nothing. Chunks would pile up by the hundred megabytes before they are garbage collected. */
+/** Allocates nothing. Chunks would accumulate to hundreds of megabytes before they are garbage collected. */
 async function readInPlace(
   reader: ReadableStreamBYOBReader,
   buffer: ArrayBuffer,

@@ -15,7 +15,7 @@ export function LinkPage({ linkPath, verification }: LinkPageProps): JSX.Element
   return (
     <>
       <Band
-        eyebrow={verification.collection.value ? 'Collection' : 'Proof pack'}
+        overline={verification.collection.value ? 'Collection' : 'Proof pack'}
         title={getReportTitle(verification) ?? 'Shared photos'}
         navigation={hasPacks && <a href="#downloads">Downloads</a>}
       />

@@ -25,7 +25,7 @@ export function VerifyPage(): JSX.Element {
   if (verification && title) {
     return (
       <>
-        <Band eyebrow="From your device" title={title} navigation={<a href="/verify">Check another</a>} />
+        <Band overline="From your device" title={title} navigation={<a href="/verify">Check another</a>} />
         <Report verification={verification} />
       </>
     );
@@ -33,7 +33,7 @@ export function VerifyPage(): JSX.Element {
 
   return (
     <>
-      <Band eyebrow="Verifier" title="Check a downloaded pack">
+      <Band overline="Verifier" title="Check a downloaded pack">
         <p>A pack outlives its link. See whether your copy is still exactly what was sealed.</p>
       </Band>
       <main class="sheet">

@@ -1,5 +1,5 @@
 import type { CheckResult, LayerName, VerificationReport } from '@photo-proof/protocol';
-import { getCheckVoucher, LAYER_TEXT } from '@photo-proof/protocol/presentation';
+import { getCheckAuthority, LAYER_TEXT } from '@photo-proof/protocol/presentation';
 import type { JSX } from 'preact';
 import { Status } from '../ui/status';
 
@@ -34,7 +34,7 @@ function CheckRow({ layer, check }: { layer: LayerName; check: CheckResult }): J
         <dt class="label">Actual</dt>
         <dd class="mono">{check.actual}</dd>
         <dt class="label">Vouched by</dt>
-        <dd>{getCheckVoucher(layer, check.id)}</dd>
+        <dd>{getCheckAuthority(layer, check.id)}</dd>
       </dl>
     </li>
   );

@@ -2,13 +2,13 @@ import type { ComponentChildren, JSX } from 'preact';
 import { useEffect } from 'preact/hooks';
 
 interface BandProps {
-  eyebrow: string;
+  overline: string;
   title: string;
   navigation?: ComponentChildren;
   children?: ComponentChildren;
 }
 
-export function Band({ eyebrow, title, navigation, children }: BandProps): JSX.Element {
+export function Band({ overline, title, navigation, children }: BandProps): JSX.Element {
   useEffect(() => {
     document.title = `${title} · Photo Proof`;
   }, [title]);
@@ -18,7 +18,7 @@ export function Band({ eyebrow, title, navigation, children }: BandProps): JSX.E
         <span class="brand">Photo Proof</span>
         {navigation}
       </nav>
-      <p class="label">{eyebrow}</p>
+      <p class="label">{overline}</p>
       <h1 dir="auto">{title}</h1>
       {children}
     </header>

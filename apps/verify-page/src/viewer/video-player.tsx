@@ -10,7 +10,7 @@ interface VideoPlayerProps {
   display: CaptureDisplay;
 }
 
-/** Streams from the server until the hashed bytes are at hand, then continues from those. */
+/** Streams from the server until the hashed bytes are in memory, then continues from those. */
 export function VideoPlayer({
   capture: { link, record, label },
   display,

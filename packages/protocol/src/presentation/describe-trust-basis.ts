@@ -5,7 +5,7 @@ import { isLayerPassing, type VerifiedPack } from './verified-pack';
 export interface TrustBasis {
   /** What the reader's own machine computed. */
   proved: string[];
-  /** What rests on the server's word. */
+  /** What only the server asserts. */
   serverAsserted: string[];
   notProved: string[];
 }

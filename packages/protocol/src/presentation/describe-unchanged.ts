@@ -15,7 +15,7 @@ export function describeUnchanged(packs: VerifiedPack[]): string {
   const records = packs.flatMap(getShownRecords);
   const subject = describeSubject(records);
 
-  // When and where are the phone's word, so an unattested phone gets only what the server saw.
+  // Only the phone asserts time and position, so an unattested phone gets only what the server saw.
   if (!packs.every(({ report }) => isLayerPassing(report, 'device_attest'))) {
     const phone =
       packs.length === 1 ? 'The phone and its app' : 'For at least one pack, the phone and its app';

@@ -63,8 +63,8 @@ export const CAPTURE_STATUS_TITLES: Record<SignedCaptureStatus, string> = {
   unproven: 'Not proven',
 };
 
-/** Whose word a check rests on. */
-export function getCheckVoucher(layer: LayerName, checkId: string): string {
+/** The party that a check's result depends on. */
+export function getCheckAuthority(layer: LayerName, checkId: string): string {
   if (checkId.startsWith('integrity.')) return 'Google Play, as reported by Photo Proof';
   if (checkId === 'chain.revocation') return 'Google, as reported by Photo Proof';
   if (checkId === 'server.status') return LAYER_TEXT.server.vouchedBy;

@@ -19,7 +19,7 @@ export async function signInWithGoogle(
   const user = await findOrCreateLinkedUser(dependencies, account);
   if (user) return createSession(dependencies, user);
 
-  // An address that Google does not vouch for gets this answer whether or not it has an account.
+  // An address that Google does not vouch for gets this response whether or not it has an account.
   if (!password) {
     throw new ApiError(
       'google_link_requires_password',

@@ -21,7 +21,7 @@ export interface LegendCell {
 }
 
 /** The longest distance of 1, 2 or 5 times a power of ten that fits in the scale's cell. */
-export function getScaleBar(metersPerPixel: number): { meters: number; width: number } {
+function getScaleBar(metersPerPixel: number): { meters: number; width: number } {
   const maxMeters = MAX_SCALE_BAR_WIDTH * metersPerPixel;
   const magnitude = 10 ** Math.floor(Math.log10(maxMeters));
   const meters = magnitude * [5, 2, 1].find((factor) => factor * magnitude <= maxMeters)!;

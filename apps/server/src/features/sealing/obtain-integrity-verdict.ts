@@ -61,7 +61,7 @@ async function waitForStoredVerdict(
       .where((builder) => builder.and(key))
       .executeTakeFirst();
     if (decode?.verdict_json) return JSON.parse(decode.verdict_json) as IntegrityVerdict | null;
-    // The process that claimed the token has died, perhaps after spending it.
+    // The process that claimed the token has exited, perhaps after decoding it.
     if (!decode || clock.now().getTime() - decode.started_at.getTime() > DECODE_TIMEOUT_MS)
       throw createExpiredTokenError();
     await setTimeout(POLL_INTERVAL_MS);
@@ -84,7 +84,7 @@ export async function obtainIntegrityVerdict(
     : waitForStoredVerdict(dependencies, key);
 }
 
-/** A verdict that is only too old must not fail the layer for ever: the phone can request a new token. */
+/** A verdict that is only too old must not fail the layer permanently: the phone can request a new token. */
 export function assertFreshVerdict(verdict: IntegrityVerdict | null, sealedAt: Date): void {
   if (verdict && isIntegrityVerdictStale(verdict, sealedAt)) throw createExpiredTokenError();
 }

@@ -21,7 +21,7 @@ export interface GrantParams {
   collectionId?: string;
 }
 
-/** One answer for an unknown, revoked, expired or deleted link, so that none can be told from another. */
+/** One response for an unknown, revoked, expired or deleted link, so that none can be told from another. */
 export function createUnavailableError(): ApiError {
   return new ApiError('link_not_found', 'This pack is no longer available');
 }

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/api-error';
 
-/** No seal starts under a key once it is marked. The margin covers seals under way and clock differences. */
+/** No seal starts under a key once it is marked. The margin covers seals in flight and clock differences. */
 const RETIREMENT_MARGIN_MINUTES = 5;
 
 /** Returns `retired_at`, which a second call leaves unchanged. */

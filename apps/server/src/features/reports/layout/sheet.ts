@@ -63,7 +63,7 @@ export function startPage(sheet: Sheet, header: PageHeader, { hasHeader = true }
 }
 
 /** The height at which `count` blocks exactly fill a page that has a header. */
-export function getPageShareHeight(sheet: Sheet, count: number): number {
+export function getEqualBlockHeight(sheet: Sheet, count: number): number {
   return Math.floor((sheet.bottom - PAGE_MARGIN - HEADER_HEIGHT) / count - BLOCK_GAP);
 }
 

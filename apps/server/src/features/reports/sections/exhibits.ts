@@ -5,7 +5,7 @@ import {
 } from '@photo-proof/protocol/presentation';
 import { placeBlocks, stackBlocks, type Block } from '../layout/blocks';
 import { createFact, createRow, type Fact } from '../layout/cells';
-import { appendBlock, getPageShareHeight, type Sheet } from '../layout/sheet';
+import { appendBlock, getEqualBlockHeight, type Sheet } from '../layout/sheet';
 import { createStatus, type Tone } from '../layout/status';
 import { createText, joinLines, TEXT_STYLES } from '../layout/text';
 import type { Picture } from '../load-pictures';
@@ -63,8 +63,8 @@ function createExhibit(report: Report, exhibit: Exhibit, picture: Picture | null
     { width: FACTS_WIDTH, createContent: (width) => createExhibitStatus(sheet, exhibit, width) },
   ]);
   const pictureHeight = Math.max(
-    getPageShareHeight(sheet, 2) - headingRow.height,
-    getPageShareHeight(sheet, 3),
+    getEqualBlockHeight(sheet, 2) - headingRow.height,
+    getEqualBlockHeight(sheet, 3),
   );
   const pictureRow = createRow(sheet, [
     createPictureCell(sheet, exhibit, picture, pictureHeight),

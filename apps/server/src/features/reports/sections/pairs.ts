@@ -6,7 +6,7 @@ import {
 } from '@photo-proof/protocol/presentation';
 import { placeBlocks, stackBlocks, type Block } from '../layout/blocks';
 import { createFact, createRow, type Cell } from '../layout/cells';
-import { appendBlock, getPageShareHeight } from '../layout/sheet';
+import { appendBlock, getEqualBlockHeight } from '../layout/sheet';
 import { createText, joinLines, TEXT_STYLES } from '../layout/text';
 import type { Report } from '../report';
 import type { Exhibit } from '../verify-share';
@@ -53,8 +53,8 @@ async function createPair(
     createDetailsCell(report, 'After', after),
   ]);
   const pictureHeight = Math.max(
-    getPageShareHeight(sheet, 2) - headingRow.height - detailsRow.height,
-    getPageShareHeight(sheet, 6),
+    getEqualBlockHeight(sheet, 2) - headingRow.height - detailsRow.height,
+    getEqualBlockHeight(sheet, 6),
   );
   const pictureCells = await Promise.all(
     [before, after].map(async (capture) => {
