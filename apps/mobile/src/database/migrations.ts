@@ -4,16 +4,21 @@ import type { SqlDatabase } from '../ports/sql-database';
  * Append only: `PRAGMA user_version` counts the migrations that a phone has applied. Cached responses are
  * read without validation, so a release that changes their schema clears them in a migration.
  */
-export const MIGRATIONS = [
+const MIGRATIONS = [
   `CREATE TABLE users (
      id TEXT PRIMARY KEY,
      email TEXT NOT NULL,
      status TEXT NOT NULL,
      capturer_name TEXT,
-     device_key_id TEXT,
-     device_public_key TEXT,
      account_json TEXT,
      collections_json TEXT NOT NULL DEFAULT '[]'
+   );
+
+   CREATE TABLE device_keys (
+     id TEXT PRIMARY KEY,
+     user_id TEXT NOT NULL REFERENCES users ON DELETE CASCADE,
+     public_key_spki TEXT NOT NULL,
+     generation INTEGER NOT NULL
    );
 
    CREATE TABLE clock_sync (
@@ -38,7 +43,8 @@ export const MIGRATIONS = [
      error_capture_index INTEGER,
      is_submitted INTEGER NOT NULL DEFAULT 0,
      is_deleted INTEGER NOT NULL DEFAULT 0,
-     integrity_failure_count INTEGER NOT NULL DEFAULT 0
+     integrity_failure_count INTEGER NOT NULL DEFAULT 0,
+     integrity_failure_time_ms INTEGER
    );
 
    CREATE TABLE captures (
@@ -56,7 +62,8 @@ export const MIGRATIONS = [
      id TEXT PRIMARY KEY,
      user_id TEXT NOT NULL REFERENCES users ON DELETE CASCADE,
      summary_json TEXT NOT NULL,
-     detail_json TEXT
+     detail_json TEXT,
+     guide_request_time_ms INTEGER
    );
 
    CREATE TABLE collection_assignments (
@@ -68,20 +75,6 @@ export const MIGRATIONS = [
      is_link_acknowledged INTEGER NOT NULL,
      refusal_code TEXT
    );`,
-  'ALTER TABLE unsealed_packs ADD COLUMN integrity_failure_time_ms INTEGER;',
-  'ALTER TABLE cached_packs ADD COLUMN guide_request_time_ms INTEGER;',
-  `CREATE TABLE device_keys (
-     id TEXT PRIMARY KEY,
-     user_id TEXT NOT NULL REFERENCES users ON DELETE CASCADE,
-     public_key_spki TEXT NOT NULL,
-     generation INTEGER NOT NULL
-   );
-
-   INSERT INTO device_keys (id, user_id, public_key_spki, generation)
-   SELECT device_key_id, id, device_public_key, 0 FROM users WHERE device_key_id IS NOT NULL;
-
-   ALTER TABLE users DROP COLUMN device_key_id;
-   ALTER TABLE users DROP COLUMN device_public_key;`,
 ];
 
 export async function migrateDatabase(database: SqlDatabase): Promise<void> {

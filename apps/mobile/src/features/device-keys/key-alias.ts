@@ -1,5 +1,4 @@
 /** Each account has its own two keys on a phone. A new `generation` leaves the previous keys intact. */
 export function getKeyAlias(key: 'device' | 'biometric', userId: string, generation: number): string {
-  const alias = `${key}-key-${userId}`;
-  return generation === 0 ? alias : `${alias}-${generation}`;
+  return `${key}-key-${userId}-${generation}`;
 }
