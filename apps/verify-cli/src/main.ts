@@ -1,37 +1,28 @@
-import { getErrorMessage, ProtocolError, type Verdict } from '@photo-proof/protocol';
-import { describeProtocolError, getWorstVerdict } from '@photo-proof/protocol/presentation';
-import { escapeControlCharacters } from './output/escape-control-characters';
-import { formatJson, toJsonReport } from './output/json-report';
-import { formatTextReport } from './output/text-report';
-import { parseArguments, USAGE, UsageError } from './parse-arguments';
-import { verifyBundle } from './verify-bundle';
+import { hashFiles } from './hashing/hash-files';
+import { openBundle } from './input/open-bundle';
+import { parseArguments, USAGE } from './parse-arguments';
 
-const EXIT_CODES: Record<Verdict | 'error', number> = {
-  verified: 0,
-  failed: 1,
-  error: 2,
-  caution: 3,
-  incomplete: 3,
-};
-
+// The modules that need the schemas are imported late, so that they load while other threads hash.
 async function runCommand(args: string[]): Promise<void> {
   if (args.includes('--help') || args.includes('-h')) return console.log(USAGE);
-  const { inputPath, keysPath, isJson, isVerbose } = parseArguments(args);
-  const packs = await verifyBundle(inputPath, keysPath);
-  console.log(isJson ? formatJson(toJsonReport(packs)) : formatTextReport(packs, { isVerbose }));
-  process.exitCode = EXIT_CODES[getWorstVerdict(packs.map(({ report }) => report.verdict))];
-}
-
-function reportError(error: unknown, isJson: boolean): void {
-  const code =
-    error instanceof ProtocolError || error instanceof UsageError ? error.code : 'unreadable_input';
-  const message = getErrorMessage(error);
-  if (isJson) console.log(formatJson({ error: { code, message } }));
-  if (error instanceof ProtocolError) console.error(describeProtocolError(error.code));
-  console.error(`${code}: ${escapeControlCharacters(message)}`);
-  if (error instanceof UsageError) console.error(`\n${USAGE}`);
-  process.exitCode = EXIT_CODES.error;
+  const options = parseArguments(args);
+  const bundle = await openBundle(options.inputPath);
+  const pendingDigests = hashFiles(bundle.flatMap(({ mediaEntries }) => [...mediaEntries.values()]));
+  const pendingPacks = import('./verify-bundle').then(({ verifyBundle }) =>
+    verifyBundle(bundle, pendingDigests, options.keysPath),
+  );
+  const [{ printReport }, packs] = await Promise.all([
+    import('./output/print-result'),
+    pendingPacks,
+    pendingDigests,
+  ]);
+  printReport(packs, options);
 }
 
 const args = process.argv.slice(2);
-await runCommand(args).catch((error: unknown) => reportError(error, args.includes('--json')));
+try {
+  await runCommand(args);
+} catch (error) {
+  const { exitWithError } = await import('./output/print-result');
+  exitWithError(error, args.includes('--json'));
+}

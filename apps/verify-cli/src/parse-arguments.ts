@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { getErrorMessage } from '@photo-proof/protocol';
+import { getErrorMessage } from '@photo-proof/protocol/bundle/rules';
 
 export const USAGE = `Usage: node verify.mjs <pack.zip | directory | pack.json> --keys <keys.json> [--json] [--verbose]
 

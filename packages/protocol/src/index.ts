@@ -2,7 +2,6 @@ export { getChainSerials } from './attestation/attestation-chain';
 export { isIntegrityVerdictStale } from './attestation/check-integrity-verdict';
 export { GOOGLE_ATTESTATION_ROOT_FINGERPRINTS } from './attestation/google-roots';
 export { isP256PublicKey } from './crypto/signature-verifier';
-export { assertWithinLimit, MAX_BUNDLE_ENTRY_COUNT, MAX_DOCUMENT_BYTES } from './limits';
 export { parsePack, parseTrustDocument } from './parsing/parse-documents';
 export * from './protocol-error';
 export * from './sealing/check-submission';

@@ -6,6 +6,7 @@ const MEBIBYTE = 1024 * 1024;
 export const MAX_DOCUMENT_BYTES = 4 * MEBIBYTE;
 export const MAX_NESTING_DEPTH = 32;
 export const MAX_VALUE_COUNT = 50_000;
+export const MAX_CAPTURE_COUNT = 1000;
 
 export const MAX_TIMESTAMP_TOKEN_BYTES = 32 * 1024;
 /** ASN.1 elements. Real tokens have several hundred. */

@@ -4,6 +4,7 @@ export * from './encoding/bytes';
 export * from './encoding/canonical-json';
 export * from './encoding/capture-message';
 export * from './encoding/hashes';
+export { MAX_CAPTURE_COUNT } from './limits';
 export * from './schemas/capture-record';
 export * from './schemas/evidence';
 export * from './schemas/layer-result';

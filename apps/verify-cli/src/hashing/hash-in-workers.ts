@@ -1,16 +1,23 @@
 import { once } from 'node:events';
+import { availableParallelism } from 'node:os';
 import { Worker } from 'node:worker_threads';
 import type { FileDigest } from '@photo-proof/protocol';
 import { CHUNK_BYTES, type InputFile } from '../input/input-file';
 
+/** Each thread takes about 10 MB of memory. */
+const MAX_WORKER_COUNT = 4;
+/** Hashing this much takes about as long as starting a thread. */
+const BYTES_PER_WORKER = 32 * 1024 * 1024;
+
 // Inline, so that the verifier stays one file and a thread starts without parsing the rest of it.
+// The threads share `nextIndex`, so none waits for the main thread, which is busy with the signatures.
 const WORKER_SOURCE = `
   const { createHash } = require('node:crypto');
   const { closeSync, openSync, readSync } = require('node:fs');
-  const { parentPort } = require('node:worker_threads');
+  const { parentPort, workerData: { ranges, nextIndex } } = require('node:worker_threads');
   const buffer = new Uint8Array(${CHUNK_BYTES});
 
-  parentPort.on('message', ({ filePath, offset, length }) => {
+  function hashRange({ filePath, offset, length }) {
     const descriptor = openSync(filePath, 'r');
     const hash = createHash('sha256');
     let bytes = 0;
@@ -21,36 +28,45 @@ const WORKER_SOURCE = `
       bytes += count;
     }
     closeSync(descriptor);
-    parentPort.postMessage({ bytes, sha256: hash.digest('hex') });
-  });
+    return { bytes, sha256: hash.digest('hex') };
+  }
+
+  let index;
+  while ((index = Atomics.add(nextIndex, 0, 1)) < ranges.length) {
+    parentPort.postMessage({ index, digest: hashRange(ranges[index]) });
+  }
 `;
 
-/** Skips compressed files, which have no range on disk. */
+/** Every file must have a `range`. */
 export async function hashInWorkers(
   files: InputFile[],
-  workerCount: number,
   onDigest: (file: InputFile, digest: FileDigest) => void,
 ): Promise<void> {
   // Largest first, so that the threads finish together.
-  const queue = files.filter(({ range }) => range).sort((left, right) => right.bytes - left.bytes);
+  const queue = files.toSorted((left, right) => right.bytes - left.bytes);
+  const workerData = {
+    ranges: queue.map(({ range }) => range),
+    nextIndex: new Int32Array(new SharedArrayBuffer(Int32Array.BYTES_PER_ELEMENT)),
+  };
 
-  async function drainQueue(worker: Worker): Promise<void> {
-    for (let file = queue.shift(); file; file = queue.shift()) {
-      worker.postMessage(file.range);
-      const [digest] = (await once(worker, 'message')) as [FileDigest];
-      onDigest(file, digest);
-    }
+  async function runWorker(): Promise<void> {
+    // By default a thread inherits `execArgv`, and with it any TypeScript loader.
+    const worker = new Worker(WORKER_SOURCE, { eval: true, execArgv: [], workerData });
+    worker.on('message', ({ index, digest }: { index: number; digest: FileDigest }) =>
+      onDigest(queue[index]!, digest),
+    );
+    await once(worker, 'exit');
   }
 
-  const workers = Array.from({ length: Math.min(workerCount, queue.length) }, startWorker);
-  try {
-    await Promise.all(workers.map(drainQueue));
-  } finally {
-    for (const worker of workers) void worker.terminate();
-  }
+  await Promise.all(Array.from({ length: getWorkerCount(files) }, runWorker));
 }
 
-function startWorker(): Worker {
-  // By default a thread inherits `execArgv`, and with it any TypeScript loader.
-  return new Worker(WORKER_SOURCE, { eval: true, execArgv: [] });
+function getWorkerCount(files: InputFile[]): number {
+  const totalBytes = files.reduce((sum, { bytes }) => sum + bytes, 0);
+  return Math.min(
+    1 + Math.floor(totalBytes / BYTES_PER_WORKER),
+    files.length,
+    availableParallelism(),
+    MAX_WORKER_COUNT,
+  );
 }

@@ -1,5 +1,4 @@
-import { assertWithinLimit, MAX_DOCUMENT_BYTES } from '@photo-proof/protocol';
-import type { BundleEntry } from '@photo-proof/protocol/bundle/rules';
+import { assertWithinLimit, type BundleEntry, MAX_DOCUMENT_BYTES } from '@photo-proof/protocol/bundle/rules';
 
 /** Small enough to stay in the processor's cache between the read and the hash. */
 export const CHUNK_BYTES = 256 * 1024;

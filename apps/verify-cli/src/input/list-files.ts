@@ -1,7 +1,10 @@
 import { readdirSync, statSync } from 'node:fs';
 import path from 'node:path';
-import { assertWithinLimit, MAX_BUNDLE_ENTRY_COUNT } from '@photo-proof/protocol';
-import { isFileManagerArtifact } from '@photo-proof/protocol/bundle/rules';
+import {
+  assertWithinLimit,
+  isFileManagerArtifact,
+  MAX_BUNDLE_ENTRY_COUNT,
+} from '@photo-proof/protocol/bundle/rules';
 import { createDiskFile } from './disk-file';
 import type { InputFile } from './input-file';
 

@@ -3,11 +3,11 @@ import {
   MAX_BUNDLE_DOCUMENT_BYTES,
   MAX_BUNDLE_ENTRY_COUNT,
   MAX_BUNDLE_PACK_COUNT,
+  MAX_CAPTURE_COUNT,
   MAX_DOCUMENT_BYTES,
   MAX_MEDIA_BYTES,
 } from '../limits';
 import { ProtocolError } from '../protocol-error';
-import { MAX_CAPTURE_COUNT } from '../schemas/manifest';
 import { assertUniquePaths, isFileManagerArtifact, normalizePath } from './bundle-paths';
 
 const PACK_FILE_NAME = 'pack.json';

@@ -1,7 +1,7 @@
 import * as z from 'zod';
+import { MAX_CAPTURE_COUNT } from '../limits';
 import { createTextSchema, PROTOCOL_VERSION, sha256Schema, TEXT_LIMITS, timeSchema } from './values';
 
-export const MAX_CAPTURE_COUNT = 1000;
 const MAX_DEVICE_TEXT_LENGTH = 200;
 
 export const profileSchema = z.enum(['quick', 'standard', 'extended']);

@@ -1,7 +1,8 @@
 import * as z from 'zod';
+import { MAX_CAPTURE_COUNT } from '../limits';
 import { captureRecordSchema } from './capture-record';
 import { biometricProofSchema, evidenceSchema } from './evidence';
-import { manifestSchema, MAX_CAPTURE_COUNT, submittedManifestSchema } from './manifest';
+import { manifestSchema, submittedManifestSchema } from './manifest';
 import { base64Schema, PROTOCOL_VERSION, sha256Schema, timeSchema } from './values';
 
 export const MAX_TIMESTAMP_TOKEN_COUNT = 16;
