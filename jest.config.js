@@ -18,6 +18,7 @@ const esbuildPackages = [
   'ky/',
   'mobx',
   'p-limit',
+  'quick-lru',
   'yocto-queue',
 ];
 

@@ -53,10 +53,10 @@ test('reports a changed title in every layer that covers it', async () => {
 });
 
 test('gives no verdict on a runtime without Ed25519', async () => {
-  const importKey = vi
-    .spyOn(crypto.subtle, 'importKey')
+  const verify = vi
+    .spyOn(crypto.subtle, 'verify')
     .mockRejectedValue(new DOMException('', 'NotSupportedError'));
-  onTestFinished(() => importKey.mockRestore());
+  onTestFinished(() => verify.mockRestore());
 
   await expect(verifyPack(readPackDirectory())).rejects.toMatchObject({ code: 'unsupported_algorithm' });
 });

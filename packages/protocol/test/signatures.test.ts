@@ -49,3 +49,16 @@ test.each([
 ])('tells whether a %s key can be a device key', async (_name, spki, expected) => {
   expect(await isP256PublicKey(spki)).toBe(expected);
 });
+
+test('a P-384 key that has verified a certificate still cannot be a device key', async () => {
+  const { privateKey, spki } = generateKey('ec', { namedCurve: 'P-384' });
+  const signature = sign('sha256', message, privateKey);
+
+  const issuerOutcome = await createSignatureVerifier(spki, { name: 'ECDSA', hash: 'SHA-256' })(
+    message,
+    signature,
+  );
+  const deviceOutcome = await createSignatureVerifier(spki, P256_SHA256)(message, signature);
+
+  expect([issuerOutcome.status, deviceOutcome.status]).toEqual(['valid', 'invalid']);
+});

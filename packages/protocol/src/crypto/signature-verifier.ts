@@ -1,7 +1,9 @@
+import QuickLRU from 'quick-lru';
 import { OIDS } from '../der/object-identifiers';
 import { readChildren, readDer } from '../der/read-der';
 import { readObjectIdentifier } from '../der/read-der-values';
 import { type Bytes, decodeBase64 } from '../encoding/bytes';
+import { hashBytes } from '../encoding/hashes';
 import { getErrorMessage } from '../protocol-error';
 import { toRawEcdsaSignature } from './ecdsa-signature';
 
@@ -38,6 +40,9 @@ interface ImportedKey {
   key: Awaited<ReturnType<typeof crypto.subtle.importKey>>;
   curve: Curve | undefined;
 }
+
+// An import takes longer than a verification, and the same issuers, phones and server keys recur across packs.
+const keyCache = new QuickLRU<string, ImportedKey['key']>({ maxSize: 500 });
 
 /** Imports the key once, however many signatures are verified under it. */
 export function createSignatureVerifier(
@@ -77,7 +82,11 @@ async function importPublicKey(
   const spki = toBytes(publicKeySpki);
   const curve = algorithm.name === 'ECDSA' ? readCurve(spki) : undefined;
   const parameters = { namedCurve: curve?.namedCurve, ...algorithm };
-  return { key: await crypto.subtle.importKey('spki', spki, parameters, false, ['verify']), curve };
+  const cacheKey = hashBytes(spki) + JSON.stringify(parameters);
+  const key =
+    keyCache.get(cacheKey) ?? (await crypto.subtle.importKey('spki', spki, parameters, false, ['verify']));
+  keyCache.set(cacheKey, key);
+  return { key, curve };
 }
 
 function readCurve(spki: Bytes): Curve {
