@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { type FileHandle, mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Storage } from '../ports/storage';
+import { readIntoOneBuffer } from './read-into-one-buffer';
 import { writeDurably } from './write-durably';
 
 const READ_BUFFER_BYTES = 1024 * 1024;
@@ -23,6 +24,8 @@ async function syncDirectory(directory: string): Promise<void> {
 
 export function createDiskStorage(rootDirectory: string): Storage {
   const resolveKey = (key: string): string => path.resolve(rootDirectory, key);
+  const openFile = (key: string): Promise<FileHandle | null> =>
+    open(resolveKey(key), 'r').catch(ignoreMissingFile);
   // On the same file system as the packs, so that a rename is atomic.
   const stagingDirectory = resolveKey('staging');
   const createStagingPath = (): string => path.join(stagingDirectory, randomUUID());
@@ -60,9 +63,14 @@ export function createDiskStorage(rootDirectory: string): Storage {
       return stats?.size ?? null;
     },
 
-    async read(key, range) {
-      const handle = await open(resolveKey(key), 'r').catch(ignoreMissingFile);
-      return handle?.createReadStream({ ...range, highWaterMark: READ_BUFFER_BYTES }) ?? null;
+    async read(key) {
+      const handle = await openFile(key);
+      return handle && handle.createReadStream({ highWaterMark: READ_BUFFER_BYTES });
+    },
+
+    async readChunks(key, range) {
+      const handle = await openFile(key);
+      return handle && readIntoOneBuffer(handle, range);
     },
 
     async listKeys(directory) {

@@ -2,7 +2,7 @@ import type { Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 import { NoSuchKey, NoSuchUpload, NotFound, paginateListObjectsV2, S3 } from '@aws-sdk/client-s3';
 import { pino } from 'pino';
-import type { StagedFile, Storage } from '../ports/storage';
+import type { ByteRange, StagedFile, Storage } from '../ports/storage';
 
 export interface S3Options {
   bucket: string;
@@ -113,20 +113,22 @@ export function createS3Storage(options: S3Options): Storage {
     await client.deleteObject({ Bucket, Key }).catch(ignoreMissingObject);
   }
 
+  async function readObject(Key: string, range?: ByteRange): Promise<Readable | null> {
+    const Range = range && `bytes=${range.start}-${range.end}`;
+    const object = await transferClient.getObject({ Bucket, Key, Range }).catch(ignoreMissingObject);
+    return object && (object.Body as Readable);
+  }
+
   return {
     listKeys,
     deleteFile,
+    read: readObject,
+    readChunks: readObject,
     stage: (key, body, byteCount) => stageObject({ client, transferClient }, Bucket, key, body, byteCount),
 
     async getSize(Key) {
       const object = await client.headObject({ Bucket, Key }).catch(ignoreMissingObject);
       return object?.ContentLength ?? null;
-    },
-
-    async read(Key, range) {
-      const Range = range && `bytes=${range.start}-${range.end}`;
-      const object = await transferClient.getObject({ Bucket, Key, Range }).catch(ignoreMissingObject);
-      return object && (object.Body as Readable);
     },
 
     // Not DeleteObjects: it requires a checksum header on which compatible stores disagree.

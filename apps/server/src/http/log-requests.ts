@@ -1,6 +1,11 @@
 import { Readable } from 'node:stream';
+import type { FastifyRequest } from 'fastify';
 import type { Logger } from 'pino';
 import type { App } from './app';
+
+export function logStreamFailure(logger: Logger, { id, routeOptions }: FastifyRequest, err: unknown): void {
+  logger.warn({ err, request_id: id, route: routeOptions.url }, 'response stream failed');
+}
 
 /** Logs a request by its route pattern, since its URL can hold a slug or a signature. */
 export function logRequests(app: App, logger: Logger): void {
@@ -20,11 +25,9 @@ export function logRequests(app: App, logger: Logger): void {
   });
 
   // The error handler does not see a stream that fails after the headers were sent.
-  app.addHook('onSend', ({ id, routeOptions }, _reply, payload, done) => {
+  app.addHook('onSend', (request, _reply, payload, done) => {
     if (payload instanceof Readable) {
-      payload.once('error', (err) =>
-        logger.warn({ err, request_id: id, route: routeOptions.url }, 'response stream failed'),
-      );
+      payload.once('error', (err) => logStreamFailure(logger, request, err));
     }
     done(null, payload);
   });

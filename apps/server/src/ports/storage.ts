@@ -20,7 +20,12 @@ export interface Storage {
   /** Null if the key does not exist. */
   getSize(key: string): Promise<number | null>;
   /** Null if the key does not exist. The caller consumes or destroys the stream. */
-  read(key: string, range?: ByteRange): Promise<Readable | null>;
+  read(key: string): Promise<Readable | null>;
+  /**
+   * Null if the key does not exist. A chunk is valid only until the next is requested, which spares the garbage
+   * collector a buffer for each. The caller must start the iteration, whose end releases the file.
+   */
+  readChunks(key: string, range?: ByteRange): Promise<AsyncIterable<Uint8Array> | null>;
   /** The keys directly below `directory`. */
   listKeys(directory: string): Promise<string[]>;
   /** Both deletions succeed when there is nothing to delete. */

@@ -218,7 +218,7 @@ describe('the report of a pack', () => {
     };
     const dependencies = {
       ...server.dependencies,
-      storage: { read: () => Promise.reject(new Error('read failed')) },
+      storage: { readChunks: () => Promise.reject(new Error('read failed')) },
     };
 
     const results = await Promise.allSettled(

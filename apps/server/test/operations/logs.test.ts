@@ -1,4 +1,3 @@
-import { Readable } from 'node:stream';
 import { afterEach, expect, test, vi } from 'vitest';
 import { createSealedPack } from '../support/packs';
 import { useTestServer } from '../support/use-test-server';
@@ -83,7 +82,7 @@ test('a storage read that fails during a download is logged', async () => {
     yield Buffer.from('a');
     throw new Error('input/output error');
   }
-  vi.spyOn(server.dependencies.storage, 'read').mockResolvedValue(Readable.from(generateChunks()));
+  vi.spyOn(server.dependencies.storage, 'readChunks').mockResolvedValue(generateChunks());
 
   await expect(server.request('GET', `${pack.verifyUrl}/media/0`)).rejects.toThrow();
 

@@ -30,6 +30,19 @@ export function testStorageContract(storage, countStagedFiles) {
     expect(hash('sha256', await buffer(await storage.read(key)))).toBe(hash('sha256', content));
   });
 
+  test('reads a range of several chunks', async () => {
+    const [key, content] = [createKey(), randomBytes(1_000_000).toString('hex')];
+    await storeFile(key, content);
+
+    const range = await text(await storage.readChunks(key, { start: 7, end: 1_500_000 }));
+
+    expect(hash('sha256', range)).toBe(hash('sha256', content.slice(7, 1_500_001)));
+  });
+
+  test('has no chunks for a missing key', async () => {
+    expect(await storage.readChunks(createKey())).toBeNull();
+  });
+
   test('gives the size of a committed file', async () => {
     const key = createKey();
     await storeFile(key, 'abcde');
@@ -45,7 +58,7 @@ export function testStorageContract(storage, countStagedFiles) {
     const key = createKey();
     await storeFile(key, 'abcde');
 
-    expect(await text(await storage.read(key, { start, end }))).toBe(expected);
+    expect(await text(await storage.readChunks(key, { start, end }))).toBe(expected);
   });
 
   test('shows no staged file to a reader', async () => {

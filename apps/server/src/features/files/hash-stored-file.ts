@@ -4,11 +4,11 @@ import type { Storage } from '../../ports/storage';
 
 /** Null if the file does not exist. */
 export async function hashStoredFile(storage: Storage, key: string): Promise<FileDigest | null> {
-  const body = await storage.read(key);
-  if (!body) return null;
+  const chunks = await storage.readChunks(key);
+  if (!chunks) return null;
   const hash = createHash('sha256');
   let bytes = 0;
-  for await (const chunk of body as AsyncIterable<Buffer>) {
+  for await (const chunk of chunks) {
     hash.update(chunk);
     bytes += chunk.length;
   }

@@ -1,11 +1,12 @@
 import path from 'node:path';
-import { Readable } from 'node:stream';
 import { getMediaPath } from '@photo-proof/protocol';
 import { create as createContentDisposition } from 'content-disposition';
 import type { FastifyReply } from 'fastify';
 import parseRange from 'range-parser';
+import type { Dependencies } from '../../dependencies';
 import { ApiError } from '../../http/api-error';
-import type { ByteRange, Storage } from '../../ports/storage';
+import { sendChunks } from '../../http/send-chunks';
+import type { ByteRange } from '../../ports/storage';
 import { getOriginalKey } from '../files/storage-keys';
 import type { GrantedCapture } from './get-granted-capture';
 
@@ -30,31 +31,27 @@ function createMissingFileError(index: number): ApiError {
 /** Sends the stored bytes as they are, even if damaged: the recipient's verifier judges them. */
 export async function sendOriginal(
   reply: FastifyReply,
-  storage: Storage,
+  { storage, logger }: Pick<Dependencies, 'storage' | 'logger'>,
   capture: GrantedCapture,
   isDownload: boolean,
-): Promise<FastifyReply> {
+): Promise<void> {
   const key = getOriginalKey(capture.packId, capture);
   const size = await storage.getSize(key);
   if (size === null) throw createMissingFileError(capture.index);
 
   const range = selectRange(reply.request.headers.range, size);
-  const body = reply.request.method === 'HEAD' ? Readable.from([]) : await storage.read(key, range);
-  if (!body) throw createMissingFileError(capture.index);
+  const chunks = reply.request.method === 'HEAD' ? [] : await storage.readChunks(key, range);
+  if (!chunks) throw createMissingFileError(capture.index);
 
   if (range) reply.status(206).header('content-range', `bytes ${range.start}-${range.end}/${size}`);
   const fileName = path.basename(getMediaPath(capture));
-  return (
-    reply
-      .type(capture.mime)
-      .header('accept-ranges', 'bytes')
-      .header('content-length', range ? range.end - range.start + 1 : size)
-      .header(
-        'content-disposition',
-        createContentDisposition(fileName, { type: isDownload ? 'attachment' : 'inline' }),
-      )
-      // A proxy that recompressed the image would make an honest pack fail.
-      .header('cache-control', 'no-store, no-transform')
-      .send(body)
-  );
+  reply.headers({
+    'accept-ranges': 'bytes',
+    // A proxy that recompressed the image would make an honest pack fail.
+    'cache-control': 'no-store, no-transform',
+    'content-disposition': createContentDisposition(fileName, { type: isDownload ? 'attachment' : 'inline' }),
+    'content-length': range ? range.end - range.start + 1 : size,
+    'content-type': capture.mime,
+  });
+  await sendChunks(reply, chunks, logger);
 }

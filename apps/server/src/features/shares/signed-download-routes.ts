@@ -47,7 +47,7 @@ export function registerSignedDownloadRoutes(app: App, dependencies: Dependencie
     app.get(path, { schema }, async (request, reply) => {
       const grant = await resolveGrant(dependencies, request.params);
       const capture = await getGrantedCapture(dependencies, grant, request.params.index);
-      return sendOriginal(reply, dependencies.storage, capture, request.query.download !== undefined);
+      await sendOriginal(reply, dependencies, capture, request.query.download !== undefined);
     });
   }
 }
