@@ -47,7 +47,10 @@ async function findDemoLink({ storage }: Dependencies, callApi: ApiClient): Prom
 }
 
 /** Creates what is missing of the demo account, its Pro plan and its pack. Returns the pack's verify link. */
-export async function seedDemo(dependencies: Dependencies, demoCaptures: Promise<SimulatedCapture[]>): Promise<string> {
+export async function seedDemo(
+  dependencies: Dependencies,
+  demoCaptures: Promise<SimulatedCapture[]>,
+): Promise<string> {
   const callApi = await signInToDemoAccount(dependencies);
   const { tier } = await callApi<Account>('GET', '/me');
   if (tier !== 'pro')
