@@ -1,6 +1,7 @@
 import type { FileHandle } from 'node:fs/promises';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
+import { freeWrittenChunks } from './free-written-chunks';
 
 const BUFFER_BYTES = 1024 * 1024;
 const EARLY_SYNC_INTERVAL_BYTES = 2 * 1024 * 1024;
@@ -23,6 +24,7 @@ export async function writeDurably(handle: FileHandle, body: Readable): Promise<
   }
 
   const completion = pipeline(body, file);
+  freeWrittenChunks(body, file);
   body.on('data', () => {
     if (file.bytesWritten < nextSyncOffset) return;
     earlySync = syncEarly();

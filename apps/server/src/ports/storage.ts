@@ -15,7 +15,7 @@ export interface StagedFile {
 }
 
 export interface Storage {
-  /** Rejects, and leaves nothing behind, if `body` fails. */
+  /** Rejects, and leaves nothing behind, if `body` fails. It owns the chunks of `body`, and may detach them. */
   stage(key: string, body: Readable, byteCount: number): Promise<StagedFile>;
   /** Null if the key does not exist. */
   getSize(key: string): Promise<number | null>;

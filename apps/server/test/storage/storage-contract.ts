@@ -30,6 +30,16 @@ export function testStorageContract(storage, countStagedFiles) {
     expect(hash('sha256', await buffer(await storage.read(key)))).toBe(hash('sha256', content));
   });
 
+  test('stores every byte of a body that arrives faster than it is written', async () => {
+    const key = createKey();
+    const chunks = Array.from({ length: 200 }, () => randomBytes(50_000));
+    const expectedSha256 = hash('sha256', Buffer.concat(chunks));
+
+    await (await storage.stage(key, Readable.from(chunks), 10_000_000)).commit();
+
+    expect(hash('sha256', await buffer(await storage.read(key)))).toBe(expectedSha256);
+  });
+
   test('reads a range of several chunks', async () => {
     const [key, content] = [createKey(), randomBytes(1_000_000).toString('hex')];
     await storeFile(key, content);
