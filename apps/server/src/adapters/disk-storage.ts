@@ -32,13 +32,14 @@ export function createDiskStorage(rootDirectory: string): Storage {
   let isInitialized = false;
 
   return {
-    async stage(key, body) {
+    async stage(key, body, byteCount) {
       const stagingPath = createStagingPath();
       const discard = (): Promise<void> => rm(stagingPath, { force: true });
       // Opened first: a stream that fails while it is still opening would create the file after `discard`.
       const handle = await open(stagingPath, 'wx');
       try {
-        await writeDurably(handle, body);
+        const writtenCount = await writeDurably(handle, body);
+        if (writtenCount !== byteCount) throw new Error(`wrote ${writtenCount} bytes, expected ${byteCount}`);
       } catch (error) {
         await discard();
         throw error;

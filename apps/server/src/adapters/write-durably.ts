@@ -8,9 +8,9 @@ const EARLY_SYNC_INTERVAL_BYTES = 2 * 1024 * 1024;
 
 /**
  * Writes `body`, calls fsync and closes `handle`. The disk starts on the first bytes while the rest is still
- * arriving, so the final fsync has little left to do.
+ * arriving, so the final fsync has little left to do. Returns the number of bytes written.
  */
-export async function writeDurably(handle: FileHandle, body: Readable): Promise<void> {
+export async function writeDurably(handle: FileHandle, body: Readable): Promise<number> {
   // `flush` calls fsync before the stream closes.
   const file = handle.createWriteStream({ flush: true, highWaterMark: BUFFER_BYTES });
   let nextSyncOffset = EARLY_SYNC_INTERVAL_BYTES;
@@ -33,4 +33,5 @@ export async function writeDurably(handle: FileHandle, body: Readable): Promise<
   await completion;
   // Linux reports a write error to only one sync call, so the final fsync would not report this call's error.
   await earlySync;
+  return file.bytesWritten;
 }

@@ -31,6 +31,14 @@ test('is unhealthy once its volume is replaced by an empty mount point', async (
   await expect(storage.checkHealth()).rejects.toThrow('ENOENT');
 });
 
+test('refuses a body that is shorter than its byte count', async () => {
+  const { storage } = await openStorage('short');
+
+  await expect(storage.stage('packs/a/0', Readable.from(Buffer.from('abc')), 4)).rejects.toThrow(
+    'wrote 3 bytes, expected 4',
+  );
+});
+
 test('creates the packs directory with mode 0700', async () => {
   const { storage, directory } = await openStorage('private');
 
