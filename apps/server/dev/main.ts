@@ -9,10 +9,8 @@ const BUILD_SCRIPT_PATH = path.resolve(import.meta.dirname, '../scripts/build-as
 
 const { values } = parseArgs({ options: { metro: { type: 'string' } } });
 
-// Each of these takes seconds on a fresh clone, and each runs in its own thread or process.
-const [{ startDevelopment }, mailCatcher] = await Promise.all([
-  import('./start-development'),
-  startMailCatcher(),
-  promisify(execFile)(process.execPath, ['--import', 'tsx', BUILD_SCRIPT_PATH]),
-]);
+// Each of these three takes seconds on a fresh clone. The import goes last, because it blocks this thread.
+const mailCatcher = await startMailCatcher();
+const assetBuild = promisify(execFile)(process.execPath, ['--import', 'tsx', BUILD_SCRIPT_PATH]);
+const [{ startDevelopment }] = await Promise.all([import('./start-development'), assetBuild]);
 await startDevelopment(mailCatcher, values.metro as MetroTarget | undefined).catch(exitOnStartupError);
