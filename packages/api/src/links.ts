@@ -24,3 +24,8 @@ export const linkSchema = z.object({
 export type CollectionLinkRequest = z.infer<typeof collectionLinkRequestSchema>;
 export type PackLinkRequest = z.infer<typeof packLinkRequestSchema>;
 export type Link = z.infer<typeof linkSchema>;
+
+/** The first link that shows every capture and has no label. A labelled link may be revoked for one recipient. */
+export function findGeneralUrl(links: Link[]): string | null {
+  return links.find((link) => link.label === null && link.capture_indexes === null)?.verify_url ?? null;
+}

@@ -1,4 +1,4 @@
-import type { CollectionDetail, Link, PackDetail } from '@photo-proof/api';
+import { type CollectionDetail, findGeneralUrl, type Link, type PackDetail } from '@photo-proof/api';
 import type { UserServices } from '../session/user-services';
 
 export type DocumentUrls = Pick<PackDetail, 'pdf_url' | 'zip_url' | 'court_bundle_url'>;
@@ -44,10 +44,10 @@ export function createCollectionShareSource(
   };
 }
 
-/** A labelled link belongs to one recipient and may be revoked for them alone, so it is never reused here. */
+/** Creates the link if the source has none. */
 export async function getGeneralUrl(source: ShareSource): Promise<string> {
-  const existingLink = source.links.find((link) => link.label === null && link.capture_indexes === null);
-  if (existingLink) return existingLink.verify_url;
+  const existingUrl = findGeneralUrl(source.links);
+  if (existingUrl !== null) return existingUrl;
   const link = await source.createGeneralLink();
   await source.refresh();
   return link.verify_url;

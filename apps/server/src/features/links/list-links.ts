@@ -29,8 +29,3 @@ export async function listLinks(
     .execute();
   return rows.map((row) => toLink(settings, row));
 }
-
-/** The oldest link that shows every capture and has no label. A labelled link may be revoked for one recipient. */
-export function findMainVerifyUrl(links: Link[]): string | null {
-  return links.find((link) => link.label === null && link.capture_indexes === null)?.verify_url ?? null;
-}

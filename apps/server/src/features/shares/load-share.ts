@@ -1,8 +1,9 @@
+import { findGeneralUrl } from '@photo-proof/api';
 import { MAX_TIMESTAMP_TOKEN_COUNT, type Pack } from '@photo-proof/protocol';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
 import type { Dependencies } from '../../dependencies';
-import { findMainVerifyUrl, listLinks } from '../links/list-links';
+import { listLinks } from '../links/list-links';
 import { getVerifyUrl } from '../links/slugs';
 import { createUnavailableError, isCaptureGranted, selectGrantedPacks, type Grant } from './grant';
 import type { Share, SharedPack } from './share';
@@ -55,7 +56,7 @@ async function findVerifyUrl(
   { slug, packId, collectionId }: Grant,
 ): Promise<string | null> {
   if (slug) return getVerifyUrl(dependencies.settings, slug);
-  return findMainVerifyUrl(
+  return findGeneralUrl(
     await listLinks(dependencies, packId ? { pack_id: packId } : { collection_id: collectionId! }),
   );
 }

@@ -1,9 +1,9 @@
-import type { PackDetail, VaultCapture } from '@photo-proof/api';
+import { findGeneralUrl, type PackDetail, type VaultCapture } from '@photo-proof/api';
 import type { CaptureRecord, Pack } from '@photo-proof/protocol';
 import type { Dependencies } from '../../dependencies';
 import type { UrlSigner } from '../../http/signed-urls';
 import { findPendingArchivalCheckout } from '../billing/find-pending-checkout';
-import { findMainVerifyUrl, listLinks } from '../links/list-links';
+import { listLinks } from '../links/list-links';
 import { findPackTown } from '../maps/find-pack-town';
 import { createPackNotFoundError } from '../packs/pack-errors';
 import { NO_DOCUMENT_URLS, signDocumentUrls, signPackUrl } from '../shares/owner-urls';
@@ -58,7 +58,7 @@ export async function getPackDetail(
     layer_results: pack.evidence.layer_results,
     verdict: row.verdict,
     warnings: row.warnings ?? [],
-    verify_url: findMainVerifyUrl(links),
+    verify_url: findGeneralUrl(links),
     links,
     nearest_town: nearestTown,
     map_url: records.some((record) => record.lat !== null)
