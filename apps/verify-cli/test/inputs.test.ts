@@ -66,7 +66,7 @@ test('verifies a zip that was unpacked and compressed again on macOS', async () 
   expect(verifyAsJson(writeTemporaryFile('pack.zip', zip))).toMatchObject({ status: 0, verdict: 'verified' });
 });
 
-test('finds one changed byte in a zip large enough for worker threads', async () => {
+test('finds one changed byte in a zip large enough for several threads', async () => {
   const { pack, files } = await createSimulatedPack({ captures: ['first', 'second'].map(createLargeVideo) });
   const changedVideo = files.get('media/1.mp4');
   changedVideo[changedVideo.length - 1] ^= 1;
